@@ -1,0 +1,3 @@
+import { createWorkspaceSlice } from "../workspace/createWorkspaceSlice";
+
+export const budgetSlice = createWorkspaceSlice("budget", {});

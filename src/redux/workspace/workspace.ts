@@ -1,0 +1,129 @@
+import { current, isDraft } from "@reduxjs/toolkit";
+import groupBy from "lodash/groupBy";
+import { memoizeByReference } from "../../domain/memoizeByReference";
+import type { Settings } from "../../domain/settings/settings";
+import {
+  ENTITY_TYPES,
+  getEventId,
+  type Entities,
+  type Entity,
+  type EntityType,
+  type RecordsByType,
+  type WorkspaceData,
+} from "../../domain/workspace/entities";
+import { removeFromPartition, upsertIntoPartition, type Partition } from "./chunks";
+
+/** Partitions by event id, and under NO_EVENT_KEY for records that belong to no event. */
+export type Table<Item extends Entity = Entity> = Record<string, Partition<Item>>;
+
+export type Tables = { [Type in EntityType]: Table<Entities[Type]> };
+
+export type Workspace = { settings: Settings; tables: Tables };
+
+const NO_EVENT_KEY = "none";
+const EMPTY_PARTITION: Partition<never> = [];
+
+export function getPartitionKey(record: Entity): string {
+  return getEventId(record) ?? NO_EVENT_KEY;
+}
+
+function unwrapDraft<Value extends object>(value: Value): Value {
+  return isDraft(value) ? (current(value as object) as Value) : value;
+}
+
+const flattenPartition = memoizeByReference((partition: Partition) =>
+  ([] as Entity[]).concat(...partition),
+);
+
+const flattenTable = memoizeByReference((table: Table) =>
+  Object.values(table).flatMap(flattenPartition),
+);
+
+/** For results that are cached by chunk. Everything else reads getRecords. */
+export function getPartition<Type extends EntityType>(
+  workspace: Workspace,
+  type: Type,
+  eventId: string = NO_EVENT_KEY,
+): Partition<Entities[Type]> {
+  return unwrapDraft(workspace.tables[type][eventId] ?? EMPTY_PARTITION);
+}
+
+/**
+ * Returns one event's records, or all records without eventId, in insertion order.
+ * The array keeps its reference until one of its records changes.
+ */
+export function getRecords<Type extends EntityType>(
+  workspace: Workspace,
+  type: Type,
+  eventId?: string,
+): readonly Entities[Type][] {
+  const records =
+    eventId === undefined
+      ? flattenTable(unwrapDraft(workspace.tables[type]))
+      : flattenPartition(getPartition(workspace, type, eventId));
+  return records as Entities[Type][];
+}
+
+const indexById = memoizeByReference(
+  (records: readonly Entity[]) => new Map(records.map((record) => [record.id, record])),
+);
+
+export function getRecordsById<Type extends EntityType>(
+  workspace: Workspace,
+  type: Type,
+  eventId?: string,
+): ReadonlyMap<string, Entities[Type]> {
+  return indexById(getRecords(workspace, type, eventId)) as Map<string, Entities[Type]>;
+}
+
+/** Pass eventId for a record that belongs to an event, so that only its partition is searched. */
+export function findRecord<Type extends EntityType>(
+  workspace: Workspace,
+  type: Type,
+  id: string | undefined,
+  eventId?: string,
+): Entities[Type] | undefined {
+  if (id === undefined) return undefined;
+  if (eventId === undefined) return getRecordsById(workspace, type).get(id);
+  return getRecords(workspace, type, eventId).find((record) => record.id === id);
+}
+
+function setPartition(draft: Workspace, type: EntityType, key: string, partition: Partition): void {
+  const table: Table = draft.tables[type];
+  if (partition.length === 0) delete table[key];
+  else table[key] = Object.freeze(partition);
+}
+
+/** Inserts or replaces records by id. To change a record's eventId, remove the old record first. */
+export function putRecords<Type extends EntityType>(
+  draft: Workspace,
+  type: Type,
+  records: readonly Entities[Type][],
+): void {
+  for (const [key, group] of Object.entries(groupBy(records, getPartitionKey))) {
+    setPartition(draft, type, key, upsertIntoPartition(getPartition(draft, type, key), group));
+  }
+}
+
+export function removeRecords<Type extends EntityType>(
+  draft: Workspace,
+  type: Type,
+  records: readonly Entities[Type][],
+): void {
+  for (const [key, group] of Object.entries(groupBy(records, getPartitionKey))) {
+    const ids = new Set(group.map((record) => record.id));
+    setPartition(draft, type, key, removeFromPartition(getPartition(draft, type, key), ids));
+  }
+}
+
+export function createWorkspace(data: Partial<RecordsByType> & { settings: Settings }): Workspace {
+  const tables = Object.fromEntries(ENTITY_TYPES.map((type) => [type, {}])) as Tables;
+  const workspace = { settings: data.settings, tables };
+  for (const type of ENTITY_TYPES) putRecords(workspace, type, data[type] ?? []);
+  return workspace;
+}
+
+export function getWorkspaceData(workspace: Workspace): WorkspaceData {
+  const entries = ENTITY_TYPES.map((type) => [type, getRecords(workspace, type)]);
+  return { ...(Object.fromEntries(entries) as RecordsByType), settings: workspace.settings };
+}
