@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { Portal } from "react-native-paper";
+import { OptionList, type Option } from "./OptionList";
+import { SheetRow } from "./SheetRow";
+
+export type { Option };
+
+type Props<Value> = {
+  title: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  footer?: ReactNode;
+  onChange: (value: Value) => void;
+  onClose: () => void;
+};
+
+/** Chooses one option, and closes. */
+export function OptionSheet<Value>({ value, onChange, ...listProps }: Props<Value>): ReactNode {
+  function selectValue(selectedValue: Value): void {
+    listProps.onClose();
+    if (selectedValue !== value) onChange(selectedValue);
+  }
+  return (
+    <Portal>
+      <OptionList
+        {...listProps}
+        renderOption={(option) => (
+          <SheetRow
+            role="radio"
+            label={option.label}
+            hint={option.hint}
+            icon={option.icon}
+            isSelected={option.value === value}
+            onPress={() => selectValue(option.value)}
+          />
+        )}
+      />
+    </Portal>
+  );
+}

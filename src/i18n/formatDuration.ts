@@ -1,0 +1,11 @@
+import type { TFunction } from "i18next";
+
+/** "45 min", "2 h" or "1 h 30 min". */
+export function formatDuration(totalMinutes: number, t: TFunction): string {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return t("common.minutes", { minutes });
+  return minutes === 0
+    ? t("common.hours", { hours })
+    : t("common.hoursMinutes", { hours, minutes });
+}

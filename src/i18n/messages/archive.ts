@@ -1,0 +1,1 @@
+export const archive = { en: {}, fr: {}, ar: {}, "zh-Hans": {} };

@@ -1,0 +1,1 @@
+export const budget = { en: {}, fr: {}, ar: {}, "zh-Hans": {} };

@@ -1,0 +1,1 @@
+export const checklists = { en: {}, fr: {}, ar: {}, "zh-Hans": {} };

@@ -1,0 +1,1 @@
+export const incidents = { en: {}, fr: {}, ar: {}, "zh-Hans": {} };

@@ -1,0 +1,1 @@
+export const liveConsole = { en: {}, fr: {}, ar: {}, "zh-Hans": {} };

@@ -1,0 +1,1 @@
+export const reminders = { en: {}, fr: {}, ar: {}, "zh-Hans": {} };

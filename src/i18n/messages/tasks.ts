@@ -1,0 +1,1 @@
+export const tasks = { en: {}, fr: {}, ar: {}, "zh-Hans": {} };

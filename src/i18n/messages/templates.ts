@@ -1,0 +1,1 @@
+export const templates = { en: {}, fr: {}, ar: {}, "zh-Hans": {} };
