@@ -1,0 +1,3 @@
+import type { ScreenLoaders } from "./screenLoaders";
+
+export const archiveScreens: ScreenLoaders = {};
