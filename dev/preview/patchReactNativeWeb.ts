@@ -1,0 +1,31 @@
+/** Brings react-native-web closer to a phone, so that src/ needs no browser branch. */
+import { BackHandler, I18nManager, TextInput } from "react-native";
+import { previewOptions } from "./previewOptions";
+
+const isRTL = previewOptions.isRightToLeft;
+
+document.documentElement.dir = isRTL ? "rtl" : "ltr";
+document.documentElement.lang = previewOptions.languageTag;
+Object.assign(I18nManager, { isRTL, getConstants: () => ({ isRTL }) });
+
+// A browser has no hardware back button, and react-native-web logs an error for each listener.
+BackHandler.addEventListener = () => ({ remove: () => undefined });
+
+// BottomSheetTextInput calls currentlyFocusedInput on blur; react-native-web has only the older name.
+Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+// Focusing an input in a sheet that is still sliding in would scroll the whole page.
+const { focus } = HTMLElement.prototype;
+HTMLElement.prototype.focus = function focusWithoutScroll(): void {
+  focus.call(this, { preventScroll: true });
+};
+
+const styleSheet = document.createElement("style");
+styleSheet.textContent = `
+  /* A phone mirrors textAlign: "left" on text. The selector is react-native-web's class for it. */
+  [class*="fdjqy7"] { text-align: start !important; }
+  /* FlashList mounts every row under display: none, which a phone never applies to a covered screen. */
+  [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
+  input, textarea { outline: none; }
+`;
+document.head.append(styleSheet);

@@ -1,0 +1,109 @@
+/** Usage: npm run screenshots -- [--filter REGEX] [--variants en,ar|all] [--axe] */
+import AxeBuilder from "@axe-core/playwright";
+import { chromium, type Browser, type Page } from "@playwright/test";
+import { readdirSync } from "node:fs";
+import { createRequire } from "node:module";
+import path from "node:path";
+import { parseArgs } from "node:util";
+import { CHROMIUM_ARGUMENTS, findChromium } from "../browser/findChromium";
+import { openPreview } from "../browser/previewDriver";
+import { servePreview } from "../browser/servePreview";
+import { OUTPUT_DIRECTORY } from "../scripts/projectPaths";
+import type { Scenario } from "./scenario";
+import { VARIANTS } from "./variants";
+
+const DEFAULT_NOW = "2027-10-04T18:27:18.000Z";
+const SETTLE_DELAY_MS = 500;
+
+const { values: options } = parseArgs({
+  options: {
+    filter: { type: "string", default: "" },
+    variants: { type: "string", default: "en,ar" },
+    axe: { type: "boolean", default: false },
+  },
+});
+
+function loadScenarios(): Scenario[] {
+  const directory = path.join(__dirname, "scenarios");
+  const loadModule = createRequire(__filename);
+  return readdirSync(directory).flatMap(
+    (fileName) => loadModule(path.join(directory, fileName)).scenarios,
+  );
+}
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) =>
+      nodes.slice(0, 3).map(({ html }) => `axe ${id}: ${html.slice(0, 240)}`),
+    );
+}
+
+/** Returns the errors that occurred. */
+async function captureScenario(
+  browser: Browser,
+  url: string,
+  scenario: Scenario,
+  variantName: string,
+): Promise<string[]> {
+  const variant = VARIANTS[variantName];
+  if (variant === undefined) {
+    throw new RangeError(
+      `variants must be among ${Object.keys(VARIANTS).join(", ")}, received ${variantName}`,
+    );
+  }
+  const { width, height, ...query } = variant;
+  const context = await browser.newContext({
+    viewport: { width, height },
+    colorScheme: variant.appearance ?? "light",
+    timezoneId: "Europe/Paris",
+    reducedMotion: "reduce",
+  });
+  const page = await context.newPage();
+  const errors: string[] = [];
+  page.on("pageerror", (error) => errors.push(error.stack ?? error.message));
+  page.on("console", (message) => message.type() === "error" && errors.push(message.text()));
+  try {
+    const sample = scenario.isFreshInstall ? undefined : "agency";
+    const driver = await openPreview(page, url, {
+      ...query,
+      sample,
+      now: scenario.now ?? DEFAULT_NOW,
+    });
+    await scenario.arrange?.(driver);
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+  } catch (error) {
+    errors.push(String(error));
+  }
+  await page.screenshot({
+    path: path.join(OUTPUT_DIRECTORY, "screenshots", variantName, `${scenario.name}.png`),
+  });
+  if (options.axe) errors.push(...(await listSeriousViolations(page)));
+  await context.close();
+  return errors;
+}
+
+async function captureScreenshots(): Promise<void> {
+  const scenarios = loadScenarios().filter(({ name }) => new RegExp(options.filter).test(name));
+  const variantNames =
+    options.variants === "all" ? Object.keys(VARIANTS) : options.variants.split(",");
+  const server = await servePreview();
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    args: CHROMIUM_ARGUMENTS,
+  });
+  for (const variantName of variantNames) {
+    for (const scenario of scenarios) {
+      const errors = await captureScenario(browser, server.url, scenario, variantName);
+      console.log(
+        [`output/screenshots/${variantName}/${scenario.name}.png`, ...errors].join("\n  "),
+      );
+      if (errors.length > 0) process.exitCode = 1;
+    }
+  }
+  await browser.close();
+  server.close();
+}
+
+void captureScreenshots();
