@@ -9,6 +9,8 @@ export const reminderSchema = z.object({
   eventId: idSchema.optional(),
   taskId: idSchema.optional(),
   notificationId: idSchema,
+  /** The fireAt for which the system holds, or held, a notification. syncNotifications sets it. */
+  scheduledFireAt: instantSchema.optional(),
   delivered: z.boolean(),
 });
 
