@@ -21,3 +21,26 @@ export function countAttendance(guests: readonly Guest[]): Attendance {
   }
   return attendance;
 }
+
+export function sumAttendance(parts: readonly Attendance[]): Attendance {
+  const attendance = { listedCount: 0, arrivedCount: 0, walkInCount: 0 };
+  for (const part of parts) {
+    attendance.listedCount += part.listedCount;
+    attendance.arrivedCount += part.arrivedCount;
+    attendance.walkInCount += part.walkInCount;
+  }
+  return attendance;
+}
+
+/** "arrivedCount / totalCount + walkInCount". totalCount is 0 when the total is unknown. */
+export type DoorCounter = { arrivedCount: number; totalCount: number; walkInCount: number };
+
+/** With no list, every arrival is a walk-in, and counts toward expectedGuests. */
+export function computeDoorCounter(
+  { listedCount, arrivedCount, walkInCount }: Attendance,
+  expectedGuests = 0,
+): DoorCounter {
+  return listedCount > 0
+    ? { arrivedCount, totalCount: listedCount, walkInCount }
+    : { arrivedCount: walkInCount, totalCount: expectedGuests, walkInCount: 0 };
+}

@@ -23,3 +23,15 @@ export const guestSchema = z.object({
 });
 
 export type Guest = z.output<typeof guestSchema>;
+
+/** The fields that the guest editor changes. */
+export const guestDetailsSchema = guestSchema.pick({
+  name: true,
+  group: true,
+  company: true,
+  email: true,
+  ticketCode: true,
+  notes: true,
+});
+
+export type GuestDetails = z.output<typeof guestDetailsSchema>;

@@ -30,3 +30,14 @@ export const incidentSchema = z.object({
 export type Incident = z.output<typeof incidentSchema>;
 export type IncidentSeverity = Incident["severity"];
 export type IncidentStatus = Incident["status"];
+
+/** The fields that the incident editor changes. */
+export const incidentDetailsSchema = incidentSchema.omit({
+  id: true,
+  eventId: true,
+  reportedAt: true,
+  resolvedAt: true,
+  updatedAt: true,
+});
+
+export type IncidentDetails = z.output<typeof incidentDetailsSchema>;

@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native";
+import TickCircle from "iconsax-react-nativejs/dist/cjs/TickCircle";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Badge } from "../../components/Badge";
+import { IconTile } from "../../components/IconTile";
+import { Row } from "../../components/list/Row";
+import type { AgencyEvent } from "../../domain/event/event";
+import type { Incident } from "../../domain/incident/incident";
+import { toLocalDate } from "../../domain/time/zonedTime";
+import { useFormatters } from "../../i18n/LanguageProvider";
+import { useRecord } from "../../redux/hooks";
+import { SEVERITY_APPEARANCE, STATUS_TONES } from "./incidentAppearance";
+
+type Props = { incident: Incident; event: AgencyEvent };
+
+export function IncidentRow({ incident, event }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDateTime, formatTime, joinFacts } = useFormatters();
+  const cue = useRecord("cues", incident.cueId, event.id);
+  const supplier = useRecord("contacts", incident.supplierId);
+  const { occurredAt, severity, status } = incident;
+  const { timeZone } = event;
+  const isOnStartDate = toLocalDate(occurredAt, timeZone) === toLocalDate(event.startAt, timeZone);
+  const statusLabel = t(`incidents.status.${status}`);
+
+  return (
+    <Row
+      title={incident.title}
+      subtitle={joinFacts(
+        t(`incidents.severity.${severity}`),
+        isOnStartDate
+          ? formatTime(occurredAt, timeZone)
+          : formatDateTime(occurredAt, timeZone, "dayMonth"),
+        cue?.title ?? supplier?.company,
+      )}
+      spokenDetail={statusLabel}
+      leading={
+        status === "resolved" ? (
+          <IconTile icon={TickCircle} tone="success" />
+        ) : (
+          <IconTile {...SEVERITY_APPEARANCE[severity]} />
+        )
+      }
+      trailing={<Badge label={statusLabel} tone={STATUS_TONES[status]} />}
+      onPress={() =>
+        navigation.navigate("IncidentEditor", { eventId: event.id, incidentId: incident.id })
+      }
+    />
+  );
+}

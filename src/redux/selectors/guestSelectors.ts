@@ -1,0 +1,59 @@
+/** Each result is cached by chunk, so a check-in recomputes only the chunk that it changed. */
+import {
+  computeRecentArrivalBuckets,
+  countArrivalsBySlot,
+  sumArrivalsBySlot,
+  type ArrivalBucket,
+} from "../../domain/guest/arrivals";
+import { countAttendance, sumAttendance, type Attendance } from "../../domain/guest/attendance";
+import type { Guest } from "../../domain/guest/guest";
+import { MAX_GUESTS_PER_EVENT } from "../../domain/limits";
+import { memoizeByReference } from "../../domain/memoizeByReference";
+import type { Chunk, Partition } from "../workspace/chunks";
+import { getPartition, type Workspace } from "../workspace/workspace";
+
+const countChunkAttendance = memoizeByReference(countAttendance);
+
+const countPartitionAttendance = memoizeByReference((partition: Partition<Guest>) =>
+  sumAttendance(partition.map(countChunkAttendance)),
+);
+
+export function selectAttendance(workspace: Workspace, eventId: string): Attendance {
+  return countPartitionAttendance(getPartition(workspace, "guests", eventId));
+}
+
+const countChunkArrivals = memoizeByReference(countArrivalsBySlot);
+
+const computePartitionBuckets = memoizeByReference((partition: Partition<Guest>) =>
+  computeRecentArrivalBuckets(sumArrivalsBySlot(partition.map(countChunkArrivals))),
+);
+
+export function selectRecentArrivals(workspace: Workspace, eventId: string): ArrivalBucket[] {
+  return computePartitionBuckets(getPartition(workspace, "guests", eventId));
+}
+
+const indexChunkById = memoizeByReference((chunk: Chunk<Guest>) => {
+  const guestById = new Map<string, Guest>();
+  for (const guest of chunk) guestById.set(guest.id, guest);
+  return guestById;
+});
+
+const indexPartitionById = memoizeByReference((partition: Partition<Guest>) =>
+  partition.map(indexChunkById),
+);
+
+/** Unlike findRecord, this does not scan the guests: every visible row calls it on each commit. */
+export function selectGuest(
+  workspace: Workspace,
+  eventId: string,
+  guestId: string,
+): Guest | undefined {
+  return indexPartitionById(getPartition(workspace, "guests", eventId))
+    .find((guestById) => guestById.has(guestId))
+    ?.get(guestId);
+}
+
+export function selectIsGuestListFull(workspace: Workspace, eventId: string): boolean {
+  const partition = getPartition(workspace, "guests", eventId);
+  return partition.reduce((count, chunk) => count + chunk.length, 0) >= MAX_GUESTS_PER_EVENT;
+}
