@@ -1,3 +1,5 @@
+import sumBy from "lodash/sumBy";
+import { addAmounts } from "../money/addAmounts";
 import type { BudgetLine } from "./budgetLine";
 
 export type BudgetTotals = {
@@ -14,11 +16,22 @@ export function computeBudgetTotals(lines: readonly BudgetLine[]): BudgetTotals 
   let actualMinor = 0;
   let varianceMinor = 0;
   for (const line of lines) {
-    plannedMinor += line.plannedMinor;
+    plannedMinor = addAmounts(plannedMinor, line.plannedMinor);
     if (line.actualMinor !== undefined) {
-      actualMinor += line.actualMinor;
-      varianceMinor += line.actualMinor - line.plannedMinor;
+      actualMinor = addAmounts(actualMinor, line.actualMinor);
+      varianceMinor = addAmounts(varianceMinor, line.actualMinor - line.plannedMinor);
     }
   }
-  return { plannedMinor, actualMinor, varianceMinor, forecastMinor: plannedMinor + varianceMinor };
+  const forecastMinor = addAmounts(plannedMinor, varianceMinor);
+  return { plannedMinor, actualMinor, varianceMinor, forecastMinor };
+}
+
+function sumMagnitudes({ plannedMinor, actualMinor = 0, payments }: BudgetLine): number {
+  const paymentsMinor = sumBy(payments, ({ amountMinor }) => Math.abs(amountMinor));
+  return Math.abs(plannedMinor) + Math.abs(actualMinor) + paymentsMinor;
+}
+
+/** True when every total over any subset of `lines` is a safe integer. Check it before a write. */
+export function canSumBudget(lines: readonly BudgetLine[]): boolean {
+  return Number.isSafeInteger(sumBy(lines, sumMagnitudes));
 }
