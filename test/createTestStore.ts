@@ -1,26 +1,13 @@
-import { createFakeClock } from "../dev/fakeClock";
-import { createFakeFileSystem } from "../dev/fakeFileSystem";
-import { createFakeNotifier } from "../dev/fakeNotifier";
-import { createFakeStorage } from "../dev/fakeStorage";
+import { createHeadlessServices } from "../dev/createHeadlessServices";
 import { buildSettings, DEFAULT_NOW } from "../dev/samples/builders";
-import { createSequentialId } from "../dev/samples/createSequentialId";
 import { storeWorkspace } from "../dev/samples/storeWorkspace";
 import { createAppStore } from "../src/redux/store";
 import { commitWorkspace } from "../src/redux/thunks/commitWorkspace";
 import { loadWorkspace } from "../src/redux/thunks/loadWorkspace";
 import { getWorkspaceData } from "../src/redux/workspace/workspace";
 
-/** The fakes that need no React Native, for tests in the plain Node project. */
-export function createStoreServices({ now = DEFAULT_NOW } = {}) {
-  const clock = createFakeClock(now);
-  return {
-    clock,
-    storage: createFakeStorage(),
-    fileSystem: createFakeFileSystem(),
-    notifier: createFakeNotifier(clock),
-    createId: createSequentialId,
-    localization: { getDeviceLocale: () => ({ languageTag: "en-FR", timeZone: "Europe/Paris" }) },
-  };
+export function createStoreServices(options = {}) {
+  return createHeadlessServices({ now: DEFAULT_NOW, ...options });
 }
 
 /** Launches a store on what `services` already holds, as after a restart. */

@@ -92,7 +92,11 @@ export async function openPreview(
       ),
     openScreen: (name, params) =>
       page.evaluate(
-        (payload) => cuebookPreview.navigationRef.dispatch({ type: "NAVIGATE", payload }),
+        (payload) => {
+          // The interface benchmark times from this event, as it does from a tap.
+          dispatchEvent(new Event("cuebook:navigate"));
+          cuebookPreview.navigationRef.dispatch({ type: "NAVIGATE", payload });
+        },
         { name, params: params as object | undefined },
       ),
   };

@@ -1,13 +1,12 @@
 /** Usage: npm run screenshots -- [--filter REGEX] [--variants en,ar|all] [--axe] */
 import AxeBuilder from "@axe-core/playwright";
 import { chromium, type Browser, type Page } from "@playwright/test";
-import { readdirSync } from "node:fs";
-import { createRequire } from "node:module";
 import path from "node:path";
 import { parseArgs } from "node:util";
 import { CHROMIUM_ARGUMENTS, findChromium } from "../browser/findChromium";
 import { openPreview } from "../browser/previewDriver";
 import { servePreview } from "../browser/servePreview";
+import { loadDirectoryModules } from "../scripts/loadDirectoryModules";
 import { OUTPUT_DIRECTORY } from "../scripts/projectPaths";
 import type { Scenario } from "./scenario";
 import { VARIANTS } from "./variants";
@@ -24,10 +23,8 @@ const { values: options } = parseArgs({
 });
 
 function loadScenarios(): Scenario[] {
-  const directory = path.join(__dirname, "scenarios");
-  const loadModule = createRequire(__filename);
-  return readdirSync(directory).flatMap(
-    (fileName) => loadModule(path.join(directory, fileName)).scenarios,
+  return loadDirectoryModules<{ scenarios: Scenario[] }>(path.join(__dirname, "scenarios")).flatMap(
+    ({ exports }) => exports.scenarios,
   );
 }
 

@@ -5,7 +5,7 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from "@reduxjs/toolkit";
-import type { Services } from "../domain/ports/services";
+import type { StoreServices } from "../domain/ports/services";
 import { createDefaultSettings } from "../domain/settings/defaultSettings";
 import type { Settings } from "../domain/settings/settings";
 import { createSerialQueue, type SerialQueue } from "./persistence/createSerialQueue";
@@ -17,7 +17,7 @@ import { reduceRootState, type RootState } from "./rootState";
 import { createWorkspace } from "./workspace/workspace";
 
 export type ThunkContext = {
-  services: Services;
+  services: StoreServices;
   repository: WorkspaceRepository;
   enqueueWrite: SerialQueue;
   enqueueNotificationSync: SerialQueue;
@@ -27,7 +27,7 @@ export type AppThunk<Result> = ThunkAction<Result, RootState, ThunkContext, Unkn
 export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
-export function createAppStore(services: Services): AppStore {
+export function createAppStore(services: StoreServices): AppStore {
   function getDefaultSettings(): Settings {
     return createDefaultSettings(services.localization.getDeviceLocale());
   }

@@ -28,3 +28,6 @@ export type Services = {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   createId(): string;
 };
+
+/** The services without their components, which is all that a thunk can use. */
+export type StoreServices = Omit<Services, "camera" | "DateTimePicker">;
