@@ -1,3 +1,8 @@
+import { OverviewTab } from "../../pages/events/OverviewTab";
+import { EventDetailScreen } from "../EventDetailScreen";
 import type { ScreenLoaders } from "./screenLoaders";
 
-export const eventScreens: ScreenLoaders = {};
+export const eventScreens: ScreenLoaders = {
+  stack: { EventDetail: () => EventDetailScreen },
+  eventTabs: { Overview: () => OverviewTab },
+};
