@@ -53,6 +53,9 @@ export function createFakeNotifier(clock: Clock): FakeNotifier {
     async cancel(notificationId) {
       notifications = [...notifier.listFired(), ...removePending(notificationId)];
     },
+    async dismissDelivered() {
+      notifications = notifier.listPending();
+    },
     permission: async () => notifier.currentPermission,
     async requestPermission() {
       if (notifier.currentPermission === "undetermined")

@@ -8,6 +8,8 @@ export type Notifier = {
   /** Replaces any notification with the same notificationId. Rejects when the system refuses. */
   schedule(notification: ScheduledNotification): Promise<"scheduled" | "denied">;
   cancel(notificationId: string): Promise<void>;
+  /** Removes the notifications that have already fired from the system's tray. */
+  dismissDelivered(): Promise<void>;
   permission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   getScheduledNotifications(): Promise<ScheduledNotification[]>;
