@@ -23,6 +23,8 @@ type Props = FieldProps<string> &
     hint?: string;
     /** A unit or a currency, at the end of the box. */
     suffix?: string;
+    /** A button at the very end of the box. */
+    trailingControl?: ReactNode;
   };
 
 export function TextField({
@@ -30,6 +32,7 @@ export function TextField({
   error,
   hint,
   suffix,
+  trailingControl,
   onChange,
   onFocus,
   onBlur,
@@ -37,7 +40,7 @@ export function TextField({
 }: Props): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useFieldBoxStyle(isFocused, error !== undefined);
-  const isLeftToRight = kind === "phone" || kind === "email";
+  const isLeftToRight = kind === "phone" || kind === "email" || kind === "decimal";
   return (
     <Field label={inputProps.label} error={error} hint={hint}>
       <View style={boxStyle}>
@@ -56,6 +59,7 @@ export function TextField({
           style={[kind === "notes" && styles.notes, isLeftToRight && styles.leftToRight]}
         />
         {suffix !== undefined && <AppText tone="neutral">{suffix}</AppText>}
+        {trailingControl}
       </View>
     </Field>
   );

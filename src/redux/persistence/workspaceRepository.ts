@@ -2,7 +2,7 @@ import mapValues from "lodash/mapValues";
 import { memoizeByReference } from "../../domain/memoizeByReference";
 import type { KeyValueStorage } from "../../domain/ports/storage";
 import type { Settings } from "../../domain/settings/settings";
-import { ENTITY_TYPES, type EntityType } from "../../domain/workspace/entities";
+import { ENTITY_TYPES, type Entity, type EntityType } from "../../domain/workspace/entities";
 import { freezeChunk, type Chunk } from "../workspace/chunks";
 import { subtractChunks } from "../workspace/diffWorkspaces";
 import {
@@ -109,7 +109,7 @@ export function createWorkspaceRepository(
 
   async function writeNewChunks(workspace: Workspace): Promise<string[]> {
     const entries = ENTITY_TYPES.flatMap((type) =>
-      subtractChunks(workspace.tables[type], storedWorkspace.tables[type]).map((chunk) => {
+      subtractChunks<Entity>(workspace.tables[type], storedWorkspace.tables[type]).map((chunk) => {
         if (!idByChunk.has(chunk)) idByChunk.set(chunk, nextChunkId++);
         return [getChunkKey(type, getChunkId(chunk)), JSON.stringify(chunk)] as const;
       }),
@@ -139,7 +139,10 @@ export function createWorkspaceRepository(
 
     for (const key of newKeys) obsoleteKeys.delete(key);
     for (const type of ENTITY_TYPES) {
-      for (const chunk of subtractChunks(storedWorkspace.tables[type], workspace.tables[type])) {
+      for (const chunk of subtractChunks<Entity>(
+        storedWorkspace.tables[type],
+        workspace.tables[type],
+      )) {
         obsoleteKeys.add(getChunkKey(type, getChunkId(chunk)));
       }
     }

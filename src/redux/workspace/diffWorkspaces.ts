@@ -7,8 +7,11 @@ import type { Table, Workspace } from "./workspace";
 export type WorkspaceChange = RecordChange & { type: EntityType };
 
 /** Returns the chunks of `table` that `otherTable` does not hold, compared by reference. */
-export function subtractChunks(table: Table, otherTable: Table): Chunk[] {
-  const chunks: Chunk[] = [];
+export function subtractChunks<Item extends Entity>(
+  table: Table<Item>,
+  otherTable: Table<Item>,
+): Chunk<Item>[] {
+  const chunks: Chunk<Item>[] = [];
   if (table === otherTable) return chunks;
   for (const key in table) {
     if (table[key] !== otherTable[key])
@@ -17,12 +20,13 @@ export function subtractChunks(table: Table, otherTable: Table): Chunk[] {
   return chunks;
 }
 
-function diffTables(previous: Table, next: Table): RecordChange[] {
+export function diffTables<Item extends Entity>(
+  previous: Table<Item>,
+  next: Table<Item>,
+): RecordChange<Item>[] {
   const previousRecords = subtractChunks(previous, next).flat();
-  const remainingById = new Map<string, Entity>(
-    previousRecords.map((record) => [record.id, record]),
-  );
-  const changes: RecordChange[] = [];
+  const remainingById = new Map(previousRecords.map((record) => [record.id, record]));
+  const changes: RecordChange<Item>[] = [];
   for (const after of subtractChunks(next, previous).flat()) {
     const before = remainingById.get(after.id);
     remainingById.delete(after.id);
@@ -33,6 +37,9 @@ function diffTables(previous: Table, next: Table): RecordChange[] {
 
 export function diffWorkspaces(previous: Workspace, next: Workspace): WorkspaceChange[] {
   return ENTITY_TYPES.flatMap((type) =>
-    diffTables(previous.tables[type], next.tables[type]).map((change) => ({ type, ...change })),
+    diffTables<Entity>(previous.tables[type], next.tables[type]).map((change) => ({
+      type,
+      ...change,
+    })),
   );
 }
