@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { idSchema, nameSchema } from "../fieldSchemas";
+import { idSchema, nameSchema, optionalNameSchema } from "../fieldSchemas";
 import { MAX_CHECKLIST_ITEMS } from "../limits";
 
 export const checklistItemSchema = z.object({
@@ -14,6 +14,8 @@ export const checklistSchema = z.object({
   eventId: idSchema,
   name: nameSchema,
   items: z.array(checklistItemSchema).max(MAX_CHECKLIST_ITEMS),
+  /** Set on a template's starter checklist, so that an event receives it once in any language. */
+  templateId: optionalNameSchema,
 });
 
 export type ChecklistItem = z.output<typeof checklistItemSchema>;

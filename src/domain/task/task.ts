@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { idSchema, instantSchema, nameSchema, optionalNameSchema } from "../fieldSchemas";
+import type { Instant } from "../time/zonedTime";
 
 export const MIN_OFFSET_DAYS = -365;
 export const MAX_OFFSET_DAYS = 30;
@@ -19,3 +20,23 @@ export const taskSchema = z.object({
 });
 
 export type Task = z.output<typeof taskSchema>;
+
+/** The fields that the task editor changes. */
+export const taskFieldsSchema = taskSchema.pick({
+  title: true,
+  offsetDays: true,
+  assignee: true,
+  supplierId: true,
+  done: true,
+});
+
+export type TaskFields = z.output<typeof taskFieldsSchema>;
+
+/** A task that is already done keeps its doneAt. */
+export function changeTaskDone(task: Task, done: boolean, now: Instant): Task {
+  return task.done === done ? task : { ...task, done, doneAt: done ? now : undefined };
+}
+
+export function isValidOffset(offsetDays: number | undefined): offsetDays is number {
+  return taskSchema.shape.offsetDays.safeParse(offsetDays).success;
+}

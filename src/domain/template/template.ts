@@ -1,3 +1,4 @@
+import type { Checklist } from "../checklist/checklist";
 import type { Task } from "../task/task";
 import { TEMPLATE_OFFSETS } from "./templateOffsets";
 
@@ -30,4 +31,11 @@ export function listAppliedTemplates(tasks: readonly Task[]): TemplateId[] {
   return TEMPLATE_IDS.filter((templateId) =>
     tasks.some(({ templateTaskKey }) => templateTaskKey?.startsWith(`${templateId}.`)),
   );
+}
+
+export function hasTemplateChecklist(
+  checklists: readonly Checklist[],
+  templateId: TemplateId,
+): boolean {
+  return checklists.some((checklist) => checklist.templateId === templateId);
 }

@@ -1,0 +1,68 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Circle, Line } from "react-native-svg";
+import type { TaskGroup } from "../../domain/task/taskGroups";
+import { useAppTheme } from "../../theme/appTheme";
+import type { Palette } from "../../theme/palette";
+
+type GroupStatus = TaskGroup["status"];
+
+const NODE_RADIUS = 8;
+const LINE_WIDTH = 2;
+const RAIL_WIDTH = NODE_RADIUS * 2;
+
+type Props = {
+  status: GroupStatus;
+  /** Draws the group's node. Above it, the line belongs to the group of `previousStatus`. */
+  hasNode?: boolean;
+  previousStatus?: GroupStatus;
+  children: ReactNode;
+};
+
+function getStatusColor(palette: Palette, status: GroupStatus): string {
+  return {
+    done: palette.tones.success.text,
+    late: palette.tones.danger.text,
+    current: palette.accent,
+    upcoming: palette.outline,
+  }[status];
+}
+
+/** One row's segment of the rail, on the start side. Its drawing is symmetric, so it mirrors with the row. */
+export function TimelineRail({ status, hasNode, previousStatus, children }: Props): ReactNode {
+  const { palette } = useAppTheme();
+  const center = { cx: NODE_RADIUS, cy: "50%" };
+
+  function renderLine(lineStatus: GroupStatus, y1: string, y2: string): ReactNode {
+    const isDone = lineStatus === "done";
+    return (
+      <Line
+        x1={NODE_RADIUS}
+        x2={NODE_RADIUS}
+        y1={y1}
+        y2={y2}
+        stroke={getStatusColor(palette, isDone ? "done" : "upcoming")}
+        strokeWidth={LINE_WIDTH}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.row}>
+      <View aria-hidden style={styles.rail}>
+        <Svg width={RAIL_WIDTH} height="100%">
+          {previousStatus && renderLine(previousStatus, "0%", "50%")}
+          {renderLine(status, hasNode ? "50%" : "0%", "100%")}
+          {hasNode && <Circle {...center} r={NODE_RADIUS} fill={getStatusColor(palette, status)} />}
+          {hasNode && status === "current" && <Circle {...center} r={3} fill={palette.surface} />}
+        </Svg>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingStart: RAIL_WIDTH + 12 },
+  rail: { position: "absolute", top: 0, bottom: 0, start: 0, width: RAIL_WIDTH },
+});
