@@ -1,0 +1,89 @@
+import type { Icon } from "iconsax-react-nativejs";
+import Flag from "iconsax-react-nativejs/dist/cjs/Flag";
+import Next from "iconsax-react-nativejs/dist/cjs/Next";
+import Play from "iconsax-react-nativejs/dist/cjs/Play";
+import TickCircle from "iconsax-react-nativejs/dist/cjs/TickCircle";
+import Timer1 from "iconsax-react-nativejs/dist/cjs/Timer1";
+import truncate from "lodash/truncate";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Button } from "../../components/Button";
+import type { Cue } from "../../domain/cue/cue";
+import { getAllowedCueActions } from "../../domain/cue/cueActions";
+import type { AgencyEvent } from "../../domain/event/event";
+import { useCueCommands } from "../cues/useCueCommands";
+import { DelaySheet } from "./DelaySheet";
+import { useShowCommands } from "./useShowCommands";
+import { useSingleTap } from "./useSingleTap";
+
+// Bounds the height of the Start button. The list shows the whole title.
+const MAX_BUTTON_TITLE_LENGTH = 32;
+
+// Below this window width, divided by the font scale, three labels fit only without icons.
+const MIN_WIDTH_FOR_ICONS = 350;
+
+type Props = { event: AgencyEvent; cues: readonly Cue[]; toastOffset?: number };
+
+export function ConsoleControls({ event, cues, toastOffset }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const { startCue, finishCue, skipCue } = useCueCommands(event, toastOffset);
+  const { completeEvent } = useShowCommands(event.id, toastOffset);
+  const [isDelayOpen, setIsDelayOpen] = useState(false);
+  const { cueToStart, cueToFinish, cueToSkip, canDelay, canComplete } = getAllowedCueActions(
+    event,
+    cues,
+  );
+  const offersCompletion = canComplete && !cueToStart && !cueToFinish;
+
+  const pressMain = useSingleTap(() => (cueToStart ? startCue(cueToStart) : completeEvent()));
+  const pressDone = useSingleTap(() => cueToFinish && finishCue(cueToFinish));
+  const pressSkip = useSingleTap(() => cueToSkip && skipCue(cueToSkip));
+
+  function getMainButtonProps(): { label: string; icon?: Icon; isDisabled?: boolean } {
+    if (cueToStart) {
+      const title = truncate(cueToStart.title, { length: MAX_BUTTON_TITLE_LENGTH, omission: "…" });
+      return { label: t("liveConsole.controls.start", { title }), icon: Play };
+    }
+    if (offersCompletion) return { label: t("liveConsole.complete.action"), icon: Flag };
+    return { label: t("liveConsole.controls.noNextCue"), isDisabled: true };
+  }
+
+  const secondaryButtons = [
+    { name: "done", icon: TickCircle, isDisabled: !cueToFinish, onPress: pressDone },
+    { name: "skip", icon: Next, isDisabled: !cueToSkip, onPress: pressSkip },
+    { name: "delay", icon: Timer1, isDisabled: !canDelay, onPress: () => setIsDelayOpen(true) },
+  ] as const;
+
+  return (
+    <>
+      <View style={styles.line}>
+        {secondaryButtons.map(({ name, icon, ...buttonProps }) => (
+          <Button
+            key={name}
+            {...buttonProps}
+            variant="secondary"
+            label={t(`liveConsole.controls.${name}`)}
+            icon={width / fontScale >= MIN_WIDTH_FOR_ICONS ? icon : undefined}
+            style={styles.secondary}
+          />
+        ))}
+      </View>
+      <Button {...getMainButtonProps()} onPress={pressMain} />
+      {isDelayOpen && (
+        <DelaySheet
+          event={event}
+          cues={cues}
+          toastOffset={toastOffset}
+          onClose={() => setIsDelayOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", gap: 8 },
+  secondary: { flexGrow: 1, flexShrink: 1, minWidth: "24%", minHeight: 48, paddingHorizontal: 6 },
+});

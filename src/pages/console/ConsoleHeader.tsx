@@ -1,0 +1,86 @@
+import { useNavigation } from "@react-navigation/native";
+import Add from "iconsax-react-nativejs/dist/cjs/Add";
+import Call from "iconsax-react-nativejs/dist/cjs/Call";
+import Edit2 from "iconsax-react-nativejs/dist/cjs/Edit2";
+import Flag from "iconsax-react-nativejs/dist/cjs/Flag";
+import More from "iconsax-react-nativejs/dist/cjs/More";
+import RotateLeft from "iconsax-react-nativejs/dist/cjs/RotateLeft";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { IconButton } from "../../components/IconButton";
+import { ScreenHeader } from "../../components/screen/ScreenHeader";
+import { MenuSheet } from "../../components/sheet/MenuSheet";
+import type { Cue } from "../../domain/cue/cue";
+import { getAllowedCueActions } from "../../domain/cue/cueActions";
+import type { AgencyEvent } from "../../domain/event/event";
+import { getTimeZoneCity } from "../../domain/time/zonedTime";
+import { useNow } from "../../hooks/useNow";
+import { useFormatters } from "../../i18n/LanguageProvider";
+import { EventStatusBadge } from "../events/EventStatusBadge";
+import { SupplierSheet } from "./SupplierSheet";
+import { useShowCommands } from "./useShowCommands";
+
+type Props = { event: AgencyEvent; cues: readonly Cue[]; toastOffset?: number };
+
+export function ConsoleHeader({ event, cues, toastOffset }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatTime, joinFacts } = useFormatters();
+  const now = useNow();
+  const { id: eventId, timeZone } = event;
+  const { resetShow, completeEvent } = useShowCommands(eventId, toastOffset);
+  const { canReset, canComplete } = getAllowedCueActions(event, cues);
+  const [openSheet, setOpenSheet] = useState<"suppliers" | "menu">();
+
+  function closeSheet(): void {
+    setOpenSheet(undefined);
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        title={event.name}
+        subtitle={joinFacts(formatTime(now, timeZone), getTimeZoneCity(timeZone))}
+        badge={<EventStatusBadge status={event.status} />}
+        onBack={() => navigation.goBack()}
+      >
+        <IconButton
+          icon={Call}
+          label={t("liveConsole.callSupplier")}
+          onPress={() => setOpenSheet("suppliers")}
+        />
+        <IconButton icon={More} label={t("common.more")} onPress={() => setOpenSheet("menu")} />
+      </ScreenHeader>
+      {openSheet === "suppliers" && <SupplierSheet event={event} onClose={closeSheet} />}
+      {openSheet === "menu" && (
+        <MenuSheet
+          title={event.name}
+          onClose={closeSheet}
+          items={[
+            {
+              label: t("cues.add"),
+              icon: Add,
+              onPress: () => navigation.navigate("CueEditor", { eventId }),
+            },
+            {
+              label: t("liveConsole.editRunOfShow"),
+              icon: Edit2,
+              onPress: () => navigation.navigate("RunOfShow", { eventId }),
+            },
+            canComplete && {
+              label: t("liveConsole.complete.action"),
+              icon: Flag,
+              onPress: completeEvent,
+            },
+            canReset && {
+              label: t("liveConsole.reset.action"),
+              icon: RotateLeft,
+              isDestructive: true,
+              onPress: resetShow,
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}
