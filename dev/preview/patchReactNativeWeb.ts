@@ -20,6 +20,14 @@ HTMLElement.prototype.focus = function focusWithoutScroll(): void {
   focus.call(this, { preventScroll: true });
 };
 
+// A phone measures ScrollView.scrollTo from the left in both directions, and a browser from the start.
+const { scroll } = Element.prototype;
+Element.prototype.scroll = function scrollFromLeft(this: Element, options?: ScrollToOptions): void {
+  const hiddenWidth = isRTL ? this.scrollWidth - this.clientWidth : 0;
+  const left = options?.left === undefined ? undefined : options.left - hiddenWidth;
+  Reflect.apply(scroll, this, [{ ...options, left }]);
+} as Element["scroll"];
+
 const styleSheet = document.createElement("style");
 styleSheet.textContent = `
   /* A phone mirrors textAlign: "left" on text. The selector is react-native-web's class for it. */

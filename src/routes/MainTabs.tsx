@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { I18nManager } from "react-native";
 import { useIsTablet } from "../hooks/useIsTablet";
+import { RehearsalMonitor } from "./RehearsalMonitor";
 import type { MainTabParams } from "./routeParams";
 import { SCREEN_LOADERS } from "./screens";
 import { FloatingTabBar } from "./tabBar/FloatingTabBar";
@@ -15,14 +16,17 @@ export function MainTabs(): ReactNode {
   const isTablet = useIsTablet();
   const startSide = I18nManager.isRTL ? "right" : "left";
   return (
-    <Tabs.Navigator
-      screenOptions={{ headerShown: false, tabBarPosition: isTablet ? startSide : "bottom" }}
-      tabBar={(props) => (isTablet ? <SideRail {...props} /> : <FloatingTabBar {...props} />)}
-    >
-      {TAB_NAMES.map((name) => {
-        const loadScreen = SCREEN_LOADERS.mainTabs[name];
-        return loadScreen && <Tabs.Screen key={name} name={name} getComponent={loadScreen} />;
-      })}
-    </Tabs.Navigator>
+    <>
+      <RehearsalMonitor />
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false, tabBarPosition: isTablet ? startSide : "bottom" }}
+        tabBar={(props) => (isTablet ? <SideRail {...props} /> : <FloatingTabBar {...props} />)}
+      >
+        {TAB_NAMES.map((name) => {
+          const loadScreen = SCREEN_LOADERS.mainTabs[name];
+          return loadScreen && <Tabs.Screen key={name} name={name} getComponent={loadScreen} />;
+        })}
+      </Tabs.Navigator>
+    </>
   );
 }
