@@ -54,7 +54,6 @@ export function ChecklistItemList({ checklist, ref, onContentSizeChange }: Props
       onContentSizeChange={onContentSizeChange}
       panGesture={panGesture}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
       ListEmptyComponent={
