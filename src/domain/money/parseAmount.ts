@@ -32,7 +32,9 @@ function normalizeAmountText(text: string): string {
 
 /** Rewrites ".5" as "0.5", and both "12." and the Swiss "12.-" as "12". */
 function completeDecimals(text: string): string {
-  return text.replace(/(^|[-+($€£¥])([.,٫]\d)/, "$10$2").replace(/(\d)[.,٫]-{0,2}(?=\D*$)/, "$1");
+  return text
+    .replace(/(^|[-+($€£¥])([.,٫]\d)/, (_match, before, fraction) => `${before}0${fraction}`)
+    .replace(/(\d)[.,٫]-{0,2}(?=\D*$)/, "$1");
 }
 
 /** Returns null when the text around the number is more than one sign and a marker of `currency`. */

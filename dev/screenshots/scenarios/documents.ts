@@ -1,0 +1,64 @@
+import type { PreviewDriver } from "../../browser/previewDriver";
+import { createSamplePhoto } from "../../samples/createSamplePhoto";
+import { AGENCY_IDS } from "../../samples/sampleIds";
+import type { Scenario } from "../scenario";
+
+const eventId = AGENCY_IDS.galaEvent;
+
+function openDocuments({ openScreen }: PreviewDriver): Promise<void> {
+  return openScreen("EventDetail", { eventId, tab: "Documents" });
+}
+
+async function openMenu(driver: PreviewDriver): Promise<void> {
+  await openDocuments(driver);
+  await driver.pressControl(driver.t("common.moreFor", { name: "Venue contract" }));
+}
+
+export const scenarios: Scenario[] = [
+  { name: "documents-tab", arrange: openDocuments },
+  {
+    name: "documents-empty-low-storage",
+    async arrange({ page, openScreen }) {
+      await page.evaluate(() => (cuebookPreview.services.fileSystem.freeBytes = 12_000_000));
+      await openScreen("EventDetail", { eventId: AGENCY_IDS.emptyEvent, tab: "Documents" });
+    },
+  },
+  { name: "documents-menu", arrange: openMenu },
+  {
+    name: "documents-delete",
+    async arrange(driver) {
+      await openMenu(driver);
+      await driver.pressControl(driver.t("common.delete"));
+    },
+  },
+  {
+    name: "documents-missing-file",
+    async arrange(driver) {
+      await openDocuments(driver);
+      await driver.page.evaluate(() => cuebookPreview.services.fileSystem.files.clear());
+      await driver.pressControl("Venue contract");
+    },
+  },
+  {
+    name: "documents-editor-errors",
+    async arrange({ openScreen, pressControl, t }) {
+      await openScreen("DocumentEditor", { eventId });
+      await pressControl(t("documents.editor.save"));
+    },
+  },
+  {
+    name: "documents-editor-photo",
+    async arrange({ openScreen, queueFile, pressControl, t }) {
+      await openScreen("DocumentEditor", { eventId });
+      await queueFile("stage.jpg", createSamplePhoto(), "image/jpeg");
+      await pressControl(t("documents.editor.sources.library"));
+    },
+  },
+  {
+    name: "documents-editor-rename",
+    async arrange(driver) {
+      await openMenu(driver);
+      await driver.pressControl(driver.t("documents.edit"));
+    },
+  },
+];

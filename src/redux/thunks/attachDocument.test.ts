@@ -1,0 +1,48 @@
+import { buildDocument, buildEvent } from "../../../dev/samples/builders";
+import { createTestStore } from "../../../test/createTestStore";
+import { attachDocument } from "./attachDocument";
+
+const SOURCE_URI = "file:///cache/picked.pdf";
+
+async function createStoreWithSource(events = [buildEvent()]) {
+  const { store, services, getData } = await createTestStore({ events });
+  await services.fileSystem.writeFile(SOURCE_URI, "%PDF");
+  return {
+    services,
+    attach: (document = buildDocument()) => store.dispatch(attachDocument(document, SOURCE_URI)),
+    readContents: () => ({
+      documents: getData().documents,
+      fileNames: services.fileSystem.listAttachmentNames(),
+    }),
+  };
+}
+
+test("stores the file and its record", async () => {
+  const { attach, readContents } = await createStoreWithSource();
+  const document = buildDocument();
+  await attach(document);
+  expect(readContents()).toEqual({ documents: [document], fileNames: [document.localPath] });
+});
+
+test("leaves no record or file when the copy fails partway", async () => {
+  const { services, attach, readContents } = await createStoreWithSource();
+  services.fileSystem.copyFile = async (_sourceUri, destinationUri) => {
+    await services.fileSystem.writeFile(destinationUri, "%P");
+    throw new Error("no space left on device");
+  };
+  await expect(attach()).rejects.toThrow("no space");
+  expect(readContents()).toEqual({ documents: [], fileNames: [] });
+});
+
+test("leaves no record or file when the commit fails", async () => {
+  const { services, attach, readContents } = await createStoreWithSource();
+  services.storage.isFull = true;
+  await expect(attach()).rejects.toThrow();
+  expect(readContents()).toEqual({ documents: [], fileNames: [] });
+});
+
+test("leaves no record or file when the event is deleted", async () => {
+  const { attach, readContents } = await createStoreWithSource([]);
+  await attach();
+  expect(readContents()).toEqual({ documents: [], fileNames: [] });
+});
