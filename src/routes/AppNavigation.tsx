@@ -2,7 +2,9 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import type { ReactNode } from "react";
 import { I18nManager } from "react-native";
 import { DialogProvider } from "../components/dialog/DialogProvider";
+import { ErrorBoundary } from "../pages/launch/ErrorBoundary";
 import { LaunchGate } from "../pages/launch/LaunchGate";
+import { NotificationBridge } from "../pages/reminders/NotificationBridge";
 import { useAppTheme } from "../theme/appTheme";
 import { navigationRef } from "./navigationRef";
 import { RootNavigator } from "./RootNavigator";
@@ -13,17 +15,20 @@ export function AppNavigation(): ReactNode {
   const colors = { ...baseTheme.colors, primary: palette.accent, background: palette.background };
   // Sheets render in DialogProvider's portal host, which is inside the container so that they can navigate.
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={{ ...baseTheme, colors }}
-      direction={I18nManager.isRTL ? "rtl" : "ltr"}
-      documentTitle={{ enabled: false }}
-    >
-      <DialogProvider>
-        <LaunchGate>
-          <RootNavigator />
-        </LaunchGate>
-      </DialogProvider>
-    </NavigationContainer>
+    <ErrorBoundary>
+      <NavigationContainer
+        ref={navigationRef}
+        theme={{ ...baseTheme, colors }}
+        direction={I18nManager.isRTL ? "rtl" : "ltr"}
+        documentTitle={{ enabled: false }}
+      >
+        <DialogProvider>
+          <LaunchGate>
+            <RootNavigator />
+            <NotificationBridge />
+          </LaunchGate>
+        </DialogProvider>
+      </NavigationContainer>
+    </ErrorBoundary>
   );
 }

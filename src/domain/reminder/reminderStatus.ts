@@ -5,7 +5,9 @@ import type { Instant } from "../time/zonedTime";
 import type { Reminder } from "./reminder";
 import { isReminderPending } from "./reminderTiming";
 
-export type ReminderStatus = "upcoming" | "delivered" | "missed";
+export const REMINDER_STATUSES = ["upcoming", "delivered", "missed"] as const;
+
+export type ReminderStatus = (typeof REMINDER_STATUSES)[number];
 
 export type ReminderTarget = { event?: AgencyEvent; task?: Task };
 

@@ -17,6 +17,16 @@ export function computeDefaultFireAt(targetAt: Instant, leadMin: number): Instan
   return addMinutes(targetAt, -leadMin);
 }
 
+/** The default time before the target when that lies ahead, and one hour from now otherwise. */
+export function suggestFireAt(
+  targetAt: Instant | undefined,
+  leadMin: number,
+  now: Instant,
+): Instant {
+  const fireAt = targetAt === undefined ? now : computeDefaultFireAt(targetAt, leadMin);
+  return fireAt > now ? fireAt : addMinutes(now, 60);
+}
+
 export function isReminderPending(reminder: Pick<Reminder, "fireAt">, now: Instant): boolean {
   return reminder.fireAt > now;
 }

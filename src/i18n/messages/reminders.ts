@@ -21,6 +21,9 @@ export const reminders = {
         hint: "A reminder is missed when its time passes without a notification.",
       },
     },
+    filter: { upcoming: "Upcoming", delivered: "Delivered", missed: "Missed" },
+    period: { today: "Today", tomorrow: "Tomorrow", week: "Next 7 days", later: "Later" },
+    latestFirst: "Latest first",
     clear: "Clear list",
     deleted_one: "Reminder deleted",
     deleted_other: "{{count, number}} reminders deleted",
@@ -35,7 +38,6 @@ export const reminders = {
     exactAlarm: {
       title: "Ring on the minute",
       message: "Android can delay reminders unless “Alarms & reminders” is allowed for Cuebook.",
-      open: "Check the setting",
     },
     editor: {
       title: "Title",
@@ -82,6 +84,14 @@ export const reminders = {
         hint: "Un rappel est manqué quand son heure passe sans notification.",
       },
     },
+    filter: { upcoming: "À venir", delivered: "Envoyés", missed: "Manqués" },
+    period: {
+      today: "Aujourd’hui",
+      tomorrow: "Demain",
+      week: "7 prochains jours",
+      later: "Plus tard",
+    },
+    latestFirst: "Du plus récent au plus ancien",
     clear: "Vider la liste",
     deleted_one: "Rappel supprimé",
     deleted_many: "{{count, number}} rappels supprimés",
@@ -99,7 +109,6 @@ export const reminders = {
       title: "À la minute près",
       message:
         "Android peut retarder les rappels si « Alarmes et rappels » n’est pas autorisé pour Cuebook.",
-      open: "Vérifier le réglage",
     },
     editor: {
       title: "Titre",
@@ -146,6 +155,9 @@ export const reminders = {
       },
       missed: { title: "لم يفتك شيء", hint: "يُعدّ التذكير فائتًا إذا مرّ وقته دون إشعار." },
     },
+    filter: { upcoming: "القادمة", delivered: "المُرسلة", missed: "الفائتة" },
+    period: { today: "اليوم", tomorrow: "غدًا", week: "خلال أسبوع", later: "لاحقًا" },
+    latestFirst: "الأحدث أولًا",
     clear: "مسح القائمة",
     deleted_zero: "لم يُحذف أي تذكير",
     deleted_one: "حُذف التذكير",
@@ -163,7 +175,6 @@ export const reminders = {
     exactAlarm: {
       title: "تنبيه في الموعد تمامًا",
       message: "قد يؤخّر أندرويد التذكيرات ما لم تمنح التطبيق إذن «المنبّهات والتذكيرات».",
-      open: "مراجعة الإعداد",
     },
     editor: {
       title: "العنوان",
@@ -198,6 +209,9 @@ export const reminders = {
       delivered: { title: "还没有已送达的提醒", hint: "通知发出后，提醒会移到这里。" },
       missed: { title: "没有错过的提醒", hint: "时间已过但未发出通知的提醒会显示在这里。" },
     },
+    filter: { upcoming: "待提醒", delivered: "已送达", missed: "已错过" },
+    period: { today: "今天", tomorrow: "明天", week: "未来 7 天", later: "以后" },
+    latestFirst: "最近的在前",
     clear: "清空列表",
     deleted_other: "已删除 {{count, number}} 个提醒",
     saved: "提醒已保存",
@@ -210,7 +224,6 @@ export const reminders = {
     exactAlarm: {
       title: "准点提醒",
       message: "如果未允许 Cuebook 使用“闹钟和提醒”，Android 可能会延迟提醒。",
-      open: "查看设置",
     },
     editor: {
       title: "标题",

@@ -4,6 +4,7 @@ import { useServices } from "../../hooks/useServices";
 import { useAppDispatch, useAppSelector, useWorkspace } from "../../redux/hooks";
 import { loadWorkspace } from "../../redux/thunks/loadWorkspace";
 import { FONT_ASSETS } from "../../theme/fonts";
+import { UnreadableWorkspaceScreen } from "./UnreadableWorkspaceScreen";
 
 /** Keeps the splash screen up until the workspace and the fonts are loaded. */
 export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
@@ -26,5 +27,6 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
     if (!isLoading) system.hideSplashScreen();
   }, [system, isLoading]);
 
-  return isLoading || loadStatus !== "ready" ? null : children;
+  if (isLoading) return null;
+  return loadStatus === "ready" ? children : <UnreadableWorkspaceScreen reason={loadStatus} />;
 }

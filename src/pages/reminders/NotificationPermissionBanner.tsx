@@ -17,19 +17,17 @@ export function NotificationPermissionBanner(): ReactNode {
   const hasPendingReminder = useWorkspace((workspace) => selectHasPendingReminder(workspace, now));
   if (!hasPendingReminder || permission === undefined || permission === "granted") return null;
 
-  const action =
-    permission === "denied"
-      ? {
-          label: t("common.openSettings"),
-          onPress: () => void system.openAppSettings().catch(console.warn),
-        }
-      : { label: t("reminders.permission.allow"), onPress: requestPermission };
+  const allowAction = { label: t("reminders.permission.allow"), onPress: requestPermission };
+  const settingsAction = {
+    label: t("common.openSettings"),
+    onPress: () => void system.openAppSettings().catch(console.warn),
+  };
   return (
     <Banner
       icon={NotificationBing}
       title={t("reminders.permission.title")}
       message={t("reminders.permission.message")}
-      actions={[action]}
+      actions={permission === "denied" ? [settingsAction] : [allowAction, settingsAction]}
     />
   );
 }

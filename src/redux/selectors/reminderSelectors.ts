@@ -3,7 +3,12 @@ import isEqual from "lodash/isEqual";
 import sortBy from "lodash/sortBy";
 import { memoizeByReference } from "../../domain/memoizeByReference";
 import type { Reminder } from "../../domain/reminder/reminder";
-import { isReminderPaused, type ReminderTarget } from "../../domain/reminder/reminderStatus";
+import {
+  getReminderStatus,
+  isReminderPaused,
+  type ReminderStatus,
+  type ReminderTarget,
+} from "../../domain/reminder/reminderStatus";
 import { isReminderPending } from "../../domain/reminder/reminderTiming";
 import { addMinutes, toLocalDate, type Instant } from "../../domain/time/zonedTime";
 import { findRecord, getRecords, type Workspace } from "../workspace/workspace";
@@ -19,6 +24,18 @@ const sortByFireAt = memoizeByReference((reminders: readonly Reminder[]) =>
 export function selectSortedReminders(workspace: Workspace): readonly Reminder[] {
   return sortByFireAt(getRecords(workspace, "reminders"));
 }
+
+/** Upcoming reminders come soonest first, and past ones latest first. */
+export const selectRemindersByStatus = createSelector(
+  [selectSortedReminders, (_: Workspace, now: Instant) => now],
+  (reminders, now): Record<ReminderStatus, readonly Reminder[]> => {
+    const groups: Record<ReminderStatus, Reminder[]> = { upcoming: [], delivered: [], missed: [] };
+    for (const reminder of reminders) groups[getReminderStatus(reminder, now)].push(reminder);
+    groups.delivered.reverse();
+    groups.missed.reverse();
+    return groups;
+  },
+);
 
 export function selectHasPendingReminder(workspace: Workspace, now: Instant): boolean {
   const lastReminder = selectSortedReminders(workspace).at(-1);

@@ -1,3 +1,4 @@
+import differenceWith from "lodash/differenceWith";
 import type { Notifier, ScheduledNotification } from "../../domain/ports/notifier";
 import type { Reminder } from "../../domain/reminder/reminder";
 import { isReminderPaused } from "../../domain/reminder/reminderStatus";
@@ -15,6 +16,8 @@ const MAX_SCHEDULED_NOTIFICATIONS = 60;
 export type SyncOptions = {
   /** Shows the system's prompt, if it has not been answered and there is a reminder to schedule. */
   requestPermission?: boolean;
+  /** Android still lists an alarm that a force stop removed, or that was set before exact alarms were allowed. */
+  rescheduleAll?: boolean;
 };
 
 function listSoonestReminders(workspace: Workspace, now: Instant): Reminder[] {
@@ -27,11 +30,11 @@ function listSoonestReminders(workspace: Workspace, now: Instant): Reminder[] {
   return reminders;
 }
 
-function isNotificationOf(notification: ScheduledNotification, reminder: Reminder): boolean {
+function isSameNotification(first: ScheduledNotification, second: ScheduledNotification): boolean {
   return (
-    notification.notificationId === reminder.notificationId &&
-    notification.fireAt === reminder.fireAt &&
-    notification.title === reminder.title
+    first.notificationId === second.notificationId &&
+    first.fireAt === second.fireAt &&
+    first.title === second.title
   );
 }
 
@@ -45,26 +48,26 @@ function isAwaitingDelivery(
     notification.fireAt <= now &&
     getRecords(workspace, "reminders").some(
       (reminder) =>
-        isNotificationOf(notification, reminder) &&
+        isSameNotification(notification, reminder) &&
         !isReminderPaused(findReminderTarget(workspace, reminder)),
     )
   );
 }
 
+type ScheduleChanges = { cancelledIds: readonly string[]; reminders: readonly Reminder[] };
+
 /** Tries every call, whatever the others do, and returns what the system holds afterwards. */
-async function applySchedule(
+async function applyChanges(
   notifier: Notifier,
-  workspace: Workspace,
-  expectedReminders: readonly Reminder[],
   scheduled: readonly ScheduledNotification[],
-  now: Instant,
+  { cancelledIds, reminders }: ScheduleChanges,
 ): Promise<{ fireAtByNotificationId: Map<string, Instant>; errors: unknown[] }> {
   const fireAtByNotificationId = new Map(
     scheduled.map(({ notificationId, fireAt }) => [notificationId, fireAt]),
   );
   const errors: unknown[] = [];
 
-  async function cancelNotification({ notificationId }: ScheduledNotification): Promise<void> {
+  async function cancelNotification(notificationId: string): Promise<void> {
     await notifier.cancel(notificationId);
     fireAtByNotificationId.delete(notificationId);
   }
@@ -72,36 +75,29 @@ async function applySchedule(
   async function scheduleReminder({ notificationId, title, fireAt }: Reminder): Promise<void> {
     const result = await notifier.schedule({ notificationId, title, fireAt });
     if (result === "scheduled") fireAtByNotificationId.set(notificationId, fireAt);
+    else fireAtByNotificationId.delete(notificationId);
   }
 
   async function settleCalls(calls: Promise<void>[]): Promise<void> {
     await Promise.all(calls.map((call) => call.catch((error) => errors.push(error))));
   }
 
-  const obsoleteNotifications = scheduled.filter(
-    (notification) =>
-      !expectedReminders.some((reminder) => isNotificationOf(notification, reminder)) &&
-      !isAwaitingDelivery(notification, workspace, now),
-  );
-  const unscheduledReminders = expectedReminders.filter(
-    (reminder) => !scheduled.some((notification) => isNotificationOf(notification, reminder)),
-  );
-  await settleCalls(obsoleteNotifications.map(cancelNotification));
-  await settleCalls(unscheduledReminders.map(scheduleReminder));
+  // Cancelling first keeps the system below its limit.
+  await settleCalls(cancelledIds.map(cancelNotification));
+  await settleCalls(reminders.map(scheduleReminder));
   return { fireAtByNotificationId, errors };
 }
 
 /** Makes the system's notifications match the reminders. Rejects when the system refuses a call. */
-export function syncNotifications({ requestPermission }: SyncOptions = {}): AppThunk<
-  Promise<void>
-> {
+export function syncNotifications(options: SyncOptions = {}): AppThunk<Promise<void>> {
   return (dispatch, getState, { services: { notifier, clock }, enqueueNotificationSync }) =>
     enqueueNotificationSync(async () => {
-      // An unreadable workspace looks empty, and must not cost the user their notifications.
+      // An unreadable workspace has no reminders in the state, and its notifications must stay.
       if (getState().loadStatus !== "ready") return;
 
       const shouldPrompt =
-        requestPermission && listSoonestReminders(getState().workspace, clock.getNow()).length > 0;
+        options.requestPermission &&
+        listSoonestReminders(getState().workspace, clock.getNow()).length > 0;
       const permission = await (shouldPrompt
         ? notifier.requestPermission()
         : notifier.permission());
@@ -109,20 +105,20 @@ export function syncNotifications({ requestPermission }: SyncOptions = {}): AppT
 
       const { workspace } = getState();
       const now = clock.getNow();
-      const expectedReminders =
-        permission === "granted" ? listSoonestReminders(workspace, now) : [];
-      const { fireAtByNotificationId, errors } = await applySchedule(
-        notifier,
-        workspace,
-        expectedReminders,
-        scheduled,
-        now,
+      const expected = permission === "granted" ? listSoonestReminders(workspace, now) : [];
+      const obsolete = differenceWith(scheduled, expected, isSameNotification).filter(
+        (notification) => !isAwaitingDelivery(notification, workspace, now),
       );
+      const { fireAtByNotificationId, errors } = await applyChanges(notifier, scheduled, {
+        cancelledIds: obsolete.map(({ notificationId }) => notificationId),
+        reminders: options.rescheduleAll
+          ? expected
+          : differenceWith(expected, scheduled, isSameNotification),
+      });
 
       // A failed write leaves the notifications in place, and the next sync repeats it.
-      await dispatch(commitWorkspace(recordDeliveryStates({ fireAtByNotificationId, now }))).catch(
-        console.warn,
-      );
+      const action = recordDeliveryStates({ fireAtByNotificationId, now });
+      await dispatch(commitWorkspace(action)).catch(console.warn);
       if (errors.length > 0) throw errors[0];
     });
 }
