@@ -2,12 +2,14 @@ import orderBy from "lodash/orderBy";
 import type { Instant } from "../time/zonedTime";
 import { INCIDENT_SEVERITIES, type Incident, type IncidentStatus } from "./incident";
 
-export function isIncidentPinned(incident: Pick<Incident, "severity" | "status">): boolean {
+type IncidentState = Pick<Incident, "severity" | "status">;
+
+export function isIncidentPinned(incident: IncidentState): boolean {
   return incident.severity === "critical" && incident.status !== "resolved";
 }
 
 /** True when a save reports a critical incident, raises one to critical or reopens a critical one. */
-export function isNewlyPinned(before: Incident | undefined, after: Incident): boolean {
+export function isNewlyPinned(before: IncidentState | undefined, after: IncidentState): boolean {
   return isIncidentPinned(after) && (before === undefined || !isIncidentPinned(before));
 }
 

@@ -1,7 +1,7 @@
 export const incidents = {
   en: {
     title: "Incidents",
-    report: "Report incident",
+    report: "Report an incident",
     unresolved: "To deal with",
     resolved: "Resolved",
     emptyTitle: "No incidents",
@@ -22,6 +22,7 @@ export const incidents = {
     pinned: "Critical incident: {{title}}",
     saved: "Incident saved",
     editor: {
+      new: "New incident",
       edit: "Incident",
       reportedAt: "Reported {{time}}",
       resolvedAt: "Resolved {{time}}",
@@ -78,6 +79,7 @@ export const incidents = {
     pinned: "Incident critique : {{title}}",
     saved: "Incident enregistré",
     editor: {
+      new: "Nouvel incident",
       edit: "Incident",
       reportedAt: "Signalé le {{time}}",
       resolvedAt: "Résolu le {{time}}",
@@ -135,6 +137,7 @@ export const incidents = {
     pinned: "بلاغ حرج: {{title}}",
     saved: "تم حفظ البلاغ",
     editor: {
+      new: "بلاغ جديد",
       edit: "البلاغ",
       reportedAt: "قُدّم {{time}}",
       resolvedAt: "تم الحل {{time}}",
@@ -191,6 +194,7 @@ export const incidents = {
     pinned: "紧急事件：{{title}}",
     saved: "突发事件已保存",
     editor: {
+      new: "新突发事件",
       edit: "突发事件",
       reportedAt: "上报于 {{time}}",
       resolvedAt: "解决于 {{time}}",

@@ -1,5 +1,6 @@
 import type { Icon } from "iconsax-react-nativejs";
 import Danger from "iconsax-react-nativejs/dist/cjs/Danger";
+import Flag from "iconsax-react-nativejs/dist/cjs/Flag";
 import InfoCircle from "iconsax-react-nativejs/dist/cjs/InfoCircle";
 import Warning2 from "iconsax-react-nativejs/dist/cjs/Warning2";
 import type { IncidentSeverity, IncidentStatus } from "../../domain/incident/incident";
@@ -10,8 +11,8 @@ export const SEVERITY_APPEARANCE: Record<
   { icon: Icon; tone: Tone; isBold?: boolean }
 > = {
   low: { icon: InfoCircle, tone: "neutral" },
-  medium: { icon: Warning2, tone: "warning" },
-  high: { icon: Danger, tone: "accent" },
+  medium: { icon: Flag, tone: "warning" },
+  high: { icon: Warning2, tone: "accent" },
   critical: { icon: Danger, tone: "danger", isBold: true },
 };
 

@@ -57,3 +57,15 @@ export function selectIsGuestListFull(workspace: Workspace, eventId: string): bo
   const partition = getPartition(workspace, "guests", eventId);
   return partition.reduce((count, chunk) => count + chunk.length, 0) >= MAX_GUESTS_PER_EVENT;
 }
+
+const hasGroupInChunk = memoizeByReference((chunk: Chunk<Guest>) =>
+  chunk.some(({ group }) => group !== undefined),
+);
+
+export function selectHasGuestGroups(workspace: Workspace, eventId: string): boolean {
+  return getPartition(workspace, "guests", eventId).some(hasGroupInChunk);
+}
+
+export function selectHasGuests(workspace: Workspace, eventId: string): boolean {
+  return getPartition(workspace, "guests", eventId).length > 0;
+}

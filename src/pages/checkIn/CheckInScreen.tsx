@@ -1,0 +1,95 @@
+import { useNavigation } from "@react-navigation/native";
+import More from "iconsax-react-nativejs/dist/cjs/More";
+import UserAdd from "iconsax-react-nativejs/dist/cjs/UserAdd";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { IconButton } from "../../components/IconButton";
+import { Screen } from "../../components/screen/Screen";
+import { ScreenHeader } from "../../components/screen/ScreenHeader";
+import { useFloatingBarBottom } from "../../components/screen/useBottomClearance";
+import type { AgencyEvent } from "../../domain/event/event";
+import { useCloseWhenMissing } from "../../hooks/useCloseScreen";
+import { useRecord, useWorkspace } from "../../redux/hooks";
+import { selectHasGuests } from "../../redux/selectors/guestSelectors";
+import type { StackScreenProps } from "../../routes/routeParams";
+import { FORM_MAX_WIDTH } from "../../theme/layout";
+import { AttendanceCard } from "./AttendanceCard";
+import { CheckInPanel } from "./CheckInPanel";
+import { GuestListMenu } from "./GuestListMenu";
+import { useAttendanceText } from "./useAttendanceText";
+import { WalkInSheet } from "./WalkInSheet";
+
+// Below this window height, divided by the font scale, the card would crowd out the list.
+const MIN_HEIGHT_FOR_CARD = 560;
+
+export function CheckInScreen({ route }: StackScreenProps<"CheckIn">): ReactNode {
+  const event = useRecord("events", route.params.eventId);
+  const toastOffset = useFloatingBarBottom();
+  useCloseWhenMissing(event === undefined);
+  if (event === undefined) return null;
+
+  return (
+    <Screen>
+      <View style={styles.column}>
+        <CheckInHeader event={event} toastOffset={toastOffset} />
+        <CheckInPanel event={event} toastOffset={toastOffset} hasWalkInButton={false} />
+      </View>
+    </Screen>
+  );
+}
+
+type HeaderProps = { event: AgencyEvent; toastOffset: number };
+
+/** When the attendance card gives way to the list, the counter moves to the subtitle. */
+function CheckInHeader({ event, toastOffset }: HeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const hasGuests = useWorkspace((workspace) => selectHasGuests(workspace, event.id));
+  const [sheetName, setSheetName] = useState<"walkIn" | "menu">();
+  const hasCounter = hasGuests || !!event.expectedGuests;
+  const isCompact = isKeyboardVisible || height / fontScale < MIN_HEIGHT_FOR_CARD;
+
+  function openMenu(): void {
+    Keyboard.dismiss();
+    setSheetName("menu");
+  }
+
+  function closeSheet(): void {
+    setSheetName(undefined);
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        title={t("guests.title")}
+        subtitle={hasCounter && isCompact ? <CounterText event={event} /> : event.name}
+        onBack={() => navigation.goBack()}
+      >
+        <IconButton
+          icon={UserAdd}
+          label={t("guests.walkIn.add")}
+          onPress={() => setSheetName("walkIn")}
+        />
+        <IconButton icon={More} label={t("common.more")} onPress={openMenu} />
+      </ScreenHeader>
+      {hasCounter && !isCompact && <AttendanceCard event={event} />}
+      {sheetName === "walkIn" && (
+        <WalkInSheet eventId={event.id} toastOffset={toastOffset} onClose={closeSheet} />
+      )}
+      {sheetName === "menu" && <GuestListMenu event={event} onClose={closeSheet} />}
+    </>
+  );
+}
+
+function CounterText({ event }: { event: AgencyEvent }): ReactNode {
+  const { counter, walkIns } = useAttendanceText(event);
+  return walkIns === undefined ? counter : `${counter} ${walkIns}`;
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: "100%", maxWidth: FORM_MAX_WIDTH, alignSelf: "center" },
+});
