@@ -1,3 +1,4 @@
+import { revertToPending } from "../cue/cueActions";
 import { renumberCues } from "../cue/cueOrder";
 import {
   addDays,
@@ -44,15 +45,11 @@ export function copyEvent(
   const cues = records.cues.map((cue) => {
     const plannedAt = shiftWallClock(cue.originalPlannedAt, dayCount, timeZone);
     return {
-      ...cue,
+      ...revertToPending(cue, now),
       id: createId(),
       eventId,
       plannedAt,
       originalPlannedAt: plannedAt,
-      status: "pending" as const,
-      startedAt: undefined,
-      endedAt: undefined,
-      updatedAt: now,
     };
   });
 

@@ -8,7 +8,7 @@ import {
 } from "../time/zonedTime";
 import type { AgencyEvent } from "./event";
 
-type EventTimes = Pick<AgencyEvent, "startAt" | "endAt" | "timeZone">;
+export type EventTimes = Pick<AgencyEvent, "startAt" | "endAt" | "timeZone">;
 
 /** The event day runs from 00:00 on the start date to the later of endAt and the end of that date. */
 export function getEventDayPhase(event: EventTimes, now: Instant): "before" | "during" | "after" {

@@ -1,11 +1,8 @@
 import type { Instant } from "../time/zonedTime";
 import type { AgencyEvent, EventStatus } from "./event";
-import { getEventDayPhase } from "./eventDay";
+import { getEventDayPhase, isEventActive, type EventTimes } from "./eventDay";
 
-type EventState = Pick<
-  AgencyEvent,
-  "status" | "statusBeforeArchive" | "startAt" | "endAt" | "timeZone"
->;
+type EventState = EventTimes & Pick<AgencyEvent, "status" | "statusBeforeArchive">;
 
 const STATUS_TRANSITIONS: Record<Exclude<EventStatus, "archived">, readonly EventStatus[]> = {
   draft: ["confirmed", "cancelled", "archived"],
@@ -58,4 +55,10 @@ export function getStatusAfterLive(
   const phase = getEventDayPhase(event, now);
   if (phase === "during") return undefined;
   return phase === "before" ? "confirmed" : "completed";
+}
+
+/** The statuses that the editor offers for a new event with these times. */
+export function listInitialStatuses(times: EventTimes, now: Instant): EventStatus[] {
+  const transitions = listStatusTransitions({ ...times, status: "confirmed" }, now);
+  return ["confirmed", ...transitions.filter((status) => isEventActive({ status }))];
 }

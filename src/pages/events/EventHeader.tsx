@@ -9,7 +9,7 @@ import type { AgencyEvent } from "../../domain/event/event";
 import { useNow } from "../../hooks/useNow";
 import { useFormatters } from "../../i18n/LanguageProvider";
 import { EventMenu } from "./EventMenu";
-import { formatCountdown } from "./formatCountdown";
+import { formatRelativeDay } from "./formatRelativeDay";
 
 type Props = { event: AgencyEvent; onBack?: () => void };
 
@@ -22,7 +22,7 @@ export function EventHeader({ event, onBack }: Props): ReactNode {
   const isAwaited = event.status === "draft" || event.status === "confirmed";
   const subtitle = joinFacts(
     formatDate(event.startAt, event.timeZone, "weekdayDayMonth"),
-    isAwaited ? formatCountdown(event, now, t) : t(`events.status.${event.status}`),
+    isAwaited ? formatRelativeDay(event, now, t) : t(`events.status.${event.status}`),
   );
   return (
     <>

@@ -1,9 +1,8 @@
 import sumBy from "lodash/sumBy";
 import { findRunningCue } from "../../domain/cue/cueOrder";
-import type { AgencyEvent } from "../../domain/event/event";
+import { listLiveEvents } from "../../domain/event/eventList";
 import type { EventRecords } from "../../domain/event/eventRecords";
 import { getStatusAfterLive } from "../../domain/event/eventStatus";
-import { memoizeByReference } from "../../domain/memoizeByReference";
 import type { Instant } from "../../domain/time/zonedTime";
 import { EVENT_ENTITY_TYPES } from "../../domain/workspace/entities";
 import { getPartition, getRecords, type Workspace } from "../workspace/workspace";
@@ -33,10 +32,6 @@ export function countEventRecords(workspace: Workspace, eventId: string): Record
 export function selectHasRunningCue(workspace: Workspace, eventId: string): boolean {
   return findRunningCue(getRecords(workspace, "cues", eventId)) !== undefined;
 }
-
-const listLiveEvents = memoizeByReference((events: readonly AgencyEvent[]) =>
-  events.filter(({ status }) => status === "live"),
-);
 
 /** The live events whose day is still ahead and that have no running cue. Returns a new array. */
 export function selectRehearsedEventIds(workspace: Workspace, now: Instant): string[] {

@@ -1,5 +1,6 @@
 import type { PayloadAction } from "@reduxjs/toolkit";
 import difference from "lodash/difference";
+import { endCue } from "../../domain/cue/cueActions";
 import { findRunningCue } from "../../domain/cue/cueOrder";
 import type { EventCopy } from "../../domain/event/copyEvent";
 import type { AgencyEvent, EventStatus } from "../../domain/event/event";
@@ -37,7 +38,7 @@ function setEventStatus(draft: Workspace, { eventId, status, now }: StatusChange
 
   const runningCue = findRunningCue(getRecords(draft, "cues", eventId));
   if (runningCue !== undefined && event.status === "live") {
-    putRecords(draft, "cues", [{ ...runningCue, status: "done", endedAt: now, updatedAt: now }]);
+    putRecords(draft, "cues", [endCue(runningCue, "done", now)]);
   }
 }
 

@@ -1,8 +1,11 @@
+import { EventEditorScreen } from "../../pages/events/EventEditorScreen";
 import { OverviewTab } from "../../pages/events/OverviewTab";
 import { EventDetailScreen } from "../EventDetailScreen";
+import { EventsScreen } from "../EventsScreen";
 import type { ScreenLoaders } from "./screenLoaders";
 
 export const eventScreens: ScreenLoaders = {
-  stack: { EventDetail: () => EventDetailScreen },
+  mainTabs: { Events: () => EventsScreen },
+  stack: { EventDetail: () => EventDetailScreen, EventEditor: () => EventEditorScreen },
   eventTabs: { Overview: () => OverviewTab },
 };

@@ -4,7 +4,7 @@ import { countDaysUntilStart, countEventDays, getEventDayPhase } from "../../dom
 import type { Instant } from "../../domain/time/zonedTime";
 
 /** "in 12 days", "Today", "day 2 of 3" or "5 days ago". */
-export function formatCountdown(event: AgencyEvent, now: Instant, t: TFunction): string {
+export function formatRelativeDay(event: AgencyEvent, now: Instant, t: TFunction): string {
   const daysUntilStart = countDaysUntilStart(event, now);
   const phase = getEventDayPhase(event, now);
   if (phase === "before") {
