@@ -1,3 +1,4 @@
+import { DashboardScreen } from "../../pages/dashboard/DashboardScreen";
 import { EventEditorScreen } from "../../pages/events/EventEditorScreen";
 import { OverviewTab } from "../../pages/events/OverviewTab";
 import { EventDetailScreen } from "../EventDetailScreen";
@@ -5,7 +6,7 @@ import { EventsScreen } from "../EventsScreen";
 import type { ScreenLoaders } from "./screenLoaders";
 
 export const eventScreens: ScreenLoaders = {
-  mainTabs: { Events: () => EventsScreen },
+  mainTabs: { Dashboard: () => DashboardScreen, Events: () => EventsScreen },
   stack: { EventDetail: () => EventDetailScreen, EventEditor: () => EventEditorScreen },
   eventTabs: { Overview: () => OverviewTab },
 };
