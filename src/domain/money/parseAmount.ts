@@ -90,3 +90,8 @@ export function parseAmount(text: string, currency: string, language: Language):
   const result = readAmount(text, currency, language);
   return typeof result === "number" ? result : null;
 }
+
+/** True for "1,250" and "1.250", which mean different amounts in different languages. */
+export function isAmbiguousAmount(text: string): boolean {
+  return /^\D*[1-9]\d{0,2}[.,]\d{3}\D*$/.test(normalizeAmountText(text));
+}

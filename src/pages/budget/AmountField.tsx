@@ -4,6 +4,8 @@ import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { TextField } from "../../components/form/TextField";
 import { Touchable } from "../../components/Touchable";
+import { isAmbiguousAmount, parseAmount } from "../../domain/money/parseAmount";
+import { useFormatters } from "../../i18n/LanguageProvider";
 import { defineStyles } from "../../theme/defineStyles";
 import { MIN_TOUCH_SIZE } from "../../theme/layout";
 
@@ -16,15 +18,24 @@ type Props = Omit<ComponentProps<typeof TextField>, "kind" | "suffix" | "trailin
 };
 
 /** A phone's decimal keypad has no minus key, so the field has a button that toggles the sign. */
-export function AmountField({ currency, ...fieldProps }: Props): ReactNode {
+export function AmountField({ currency, hint, ...fieldProps }: Props): ReactNode {
   const { t } = useTranslation();
+  const { language, formatMoney, joinFacts } = useFormatters();
   const styles = useStyles();
   const { label, value, onChange } = fieldProps;
   const isNegative = LEADING_MINUS.test(value);
+
+  // The keypad's separator follows the device's region, which may not be the app's language.
+  const ambiguousMinor = isAmbiguousAmount(value) ? parseAmount(value, currency, language) : null;
+  const readingText =
+    ambiguousMinor !== null &&
+    t("budget.editor.readAs", { amount: formatMoney(ambiguousMinor, currency) });
+
   return (
     <TextField
       {...fieldProps}
       kind="decimal"
+      hint={joinFacts(readingText, hint) || undefined}
       suffix={currency}
       trailingControl={
         <Touchable

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Chip, ChipWrap } from "../../components/Chip";
@@ -17,6 +17,8 @@ export function CategoryField({
   const { t } = useTranslation();
   const groups = useWorkspace((workspace) => selectBudgetGroups(workspace, eventId));
   const tasks = useRecords("tasks", eventId);
+  // A line that has its category shows no suggestions until the user edits the field.
+  const [showsSuggestions, setShowsSuggestions] = useState(fieldProps.value === "");
   const candidates = [
     ...groups.map(({ category }) => category),
     ...listTemplateBudgetCategories(tasks, t),
@@ -28,18 +30,21 @@ export function CategoryField({
         {...fieldProps}
         label={t("budget.editor.category")}
         placeholder={t("budget.editor.categoryPlaceholder")}
+        onFocus={() => setShowsSuggestions(true)}
       />
-      <ChipWrap>
-        {suggestCategories(candidates, fieldProps.value).map((category) => (
-          <Chip
-            key={category}
-            label={category}
-            fill="field"
-            isSelected={isSameCategory(category, fieldProps.value)}
-            onPress={() => fieldProps.onChange(category)}
-          />
-        ))}
-      </ChipWrap>
+      {showsSuggestions && (
+        <ChipWrap>
+          {suggestCategories(candidates, fieldProps.value).map((category) => (
+            <Chip
+              key={category}
+              label={category}
+              fill="field"
+              isSelected={isSameCategory(category, fieldProps.value)}
+              onPress={() => fieldProps.onChange(category)}
+            />
+          ))}
+        </ChipWrap>
+      )}
     </View>
   );
 }

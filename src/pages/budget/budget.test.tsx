@@ -72,6 +72,13 @@ describe("the line editor", () => {
     expect(screen.getByText("Too many decimals for JPY. Write it like 1250.")).toBeOnTheScreen();
   });
 
+  test("shows how it reads an ambiguous amount", async () => {
+    await renderBudget([buildBudgetLine()], { currency: "KWD" });
+    await pressControl("Seated dinner");
+    await fillField("Planned amount", "12,500");
+    expect(screen.getByText("Read as KWD 12,500.000")).toBeOnTheScreen();
+  });
+
   test("keeps its input when the write fails", async () => {
     const { services } = await renderBudget([buildBudgetLine()]);
     await pressControl("Seated dinner");
