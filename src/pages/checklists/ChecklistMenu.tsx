@@ -1,6 +1,6 @@
 import Edit2 from "iconsax-react-nativejs/dist/cjs/Edit2";
 import More from "iconsax-react-nativejs/dist/cjs/More";
-import RotateLeft from "iconsax-react-nativejs/dist/cjs/RotateLeft";
+import Refresh2 from "iconsax-react-nativejs/dist/cjs/Refresh2";
 import Trash from "iconsax-react-nativejs/dist/cjs/Trash";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -33,7 +33,7 @@ export function ChecklistMenu({ checklist }: { checklist: Checklist }): ReactNod
             { label: t("checklists.rename"), icon: Edit2, onPress: () => setOpenSheet("rename") },
             checklist.items.some((item) => item.checked) && {
               label: t("checklists.uncheckAll"),
-              icon: RotateLeft,
+              icon: Refresh2,
               onPress: () =>
                 commit(uncheckChecklist(ids), { undoMessage: t("checklists.unchecked") }),
             },

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import Add from "iconsax-react-nativejs/dist/cjs/Add";
-import MagicStar from "iconsax-react-nativejs/dist/cjs/MagicStar";
+import Magicpen from "iconsax-react-nativejs/dist/cjs/Magicpen";
 import TaskSquare from "iconsax-react-nativejs/dist/cjs/TaskSquare";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -35,7 +35,7 @@ export function TasksTab({ event }: EventTabProps): ReactNode {
         >
           <Button
             label={t("templates.picker.title")}
-            icon={MagicStar}
+            icon={Magicpen}
             onPress={openTemplatePicker}
           />
           <Button label={t("tasks.add")} icon={Add} variant="surface" onPress={openEditor} />

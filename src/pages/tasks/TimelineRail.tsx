@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Line } from "react-native-svg";
 import type { TaskGroup } from "../../domain/task/taskGroups";
 import { useAppTheme } from "../../theme/appTheme";
-import type { Palette } from "../../theme/palette";
 
 type GroupStatus = TaskGroup["status"];
 
 const NODE_RADIUS = 8;
 const LINE_WIDTH = 2;
 const RAIL_WIDTH = NODE_RADIUS * 2;
+const UNFINISHED_OPACITY = 0.3;
 
 type Props = {
   status: GroupStatus;
@@ -19,30 +19,29 @@ type Props = {
   children: ReactNode;
 };
 
-function getStatusColor(palette: Palette, status: GroupStatus): string {
-  return {
-    done: palette.tones.success.text,
-    late: palette.tones.danger.text,
-    current: palette.accent,
-    upcoming: palette.outline,
-  }[status];
-}
-
-/** One row's segment of the rail, on the start side. Its drawing is symmetric, so it mirrors with the row. */
+/** One row's segment of the rail. It sits on the start side and is symmetric, so it mirrors as is. */
 export function TimelineRail({ status, hasNode, previousStatus, children }: Props): ReactNode {
   const { palette } = useAppTheme();
   const center = { cx: NODE_RADIUS, cy: "50%" };
+  const nodeColor = {
+    done: palette.tones.success.text,
+    late: palette.tones.danger.text,
+    current: palette.accent,
+    upcoming: palette.divider,
+  }[status];
+  const unfinishedStroke = { stroke: palette.outline, strokeOpacity: UNFINISHED_OPACITY };
 
   function renderLine(lineStatus: GroupStatus, y1: string, y2: string): ReactNode {
-    const isDone = lineStatus === "done";
+    const stroke =
+      lineStatus === "done" ? { stroke: palette.tones.success.text } : unfinishedStroke;
     return (
       <Line
         x1={NODE_RADIUS}
         x2={NODE_RADIUS}
         y1={y1}
         y2={y2}
-        stroke={getStatusColor(palette, isDone ? "done" : "upcoming")}
         strokeWidth={LINE_WIDTH}
+        {...stroke}
       />
     );
   }
@@ -53,8 +52,16 @@ export function TimelineRail({ status, hasNode, previousStatus, children }: Prop
         <Svg width={RAIL_WIDTH} height="100%">
           {previousStatus && renderLine(previousStatus, "0%", "50%")}
           {renderLine(status, hasNode ? "50%" : "0%", "100%")}
-          {hasNode && <Circle {...center} r={NODE_RADIUS} fill={getStatusColor(palette, status)} />}
+          {hasNode && <Circle {...center} r={NODE_RADIUS} fill={nodeColor} />}
           {hasNode && status === "current" && <Circle {...center} r={3} fill={palette.surface} />}
+          {hasNode && status === "upcoming" && (
+            <Circle
+              {...center}
+              r={NODE_RADIUS}
+              fill={palette.outline}
+              fillOpacity={UNFINISHED_OPACITY}
+            />
+          )}
         </Svg>
       </View>
       {children}
