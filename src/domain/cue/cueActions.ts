@@ -67,11 +67,19 @@ export function isRehearsing(event: AgencyEvent, now: Instant): boolean {
   return event.status === "live" && getEventDayPhase(event, now) === "before";
 }
 
-/** True when the event is not live, yet has cues that were started before its day. */
-export function hasRehearsedCues(event: AgencyEvent, cues: readonly Cue[]): boolean {
+/**
+ * True when a rehearsal is over and has not been reset: every started cue was started before the
+ * event day, and at least one of them is planned for that day or later.
+ */
+export function hasRehearsedCues(event: AgencyEvent, cues: readonly Cue[], now: Instant): boolean {
+  function isBeforeEventDay(instant: Instant): boolean {
+    return getEventDayPhase(event, instant) === "before";
+  }
   return (
-    (event.status === "draft" || event.status === "confirmed") &&
-    cues.some(({ startedAt }) => startedAt && getEventDayPhase(event, startedAt) === "before")
+    canRunCues(event) &&
+    !isRehearsing(event, now) &&
+    cues.every(({ startedAt }) => startedAt === undefined || isBeforeEventDay(startedAt)) &&
+    cues.some(({ startedAt, plannedAt }) => startedAt !== undefined && !isBeforeEventDay(plannedAt))
   );
 }
 

@@ -62,17 +62,18 @@ function computeExpectedIntervals(
   return intervals;
 }
 
-/** Cues that are planned to start before an earlier one ends. A fixed cue is never at fault. */
+/** Cues whose planned interval intersects an earlier cue's. A fixed cue is never flagged. */
 function findOverlaps(unfinishedCues: readonly Cue[]): Map<Cue, CueConflict> {
   const conflicts = new Map<Cue, CueConflict>();
-  let latest: { cue: Cue; end: number } | undefined;
+  let latest: (Interval & { cue: Cue }) | undefined;
   for (const cue of unfinishedCues) {
     const { start, end } = getPlannedInterval(cue);
-    if (latest !== undefined && start < latest.end && !cue.isFixed) {
-      const minuteCount = latest.end - start;
-      conflicts.set(cue, { kind: "overlap", otherCue: latest.cue, minuteCount });
+    if (latest !== undefined && !cue.isFixed) {
+      const minuteCount = Math.min(latest.end, end) - Math.max(latest.start, start);
+      if (minuteCount > 0)
+        conflicts.set(cue, { kind: "overlap", otherCue: latest.cue, minuteCount });
     }
-    if (latest === undefined || end > latest.end) latest = { cue, end };
+    if (latest === undefined || end > latest.end) latest = { cue, start, end };
   }
   return conflicts;
 }

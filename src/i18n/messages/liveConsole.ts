@@ -10,9 +10,9 @@ export const liveConsole = {
     rehearsal: "Rehearsal",
     clock: {
       left: "left · ends {{time}}",
-      over: "over · was due {{time}}",
+      over: "over · due {{time}}",
       untilStart: "to go · starts {{time}}",
-      late: "late · was due {{time}}",
+      late: "late · due {{time}}",
       progress: "Progress of the cue",
     },
     finishedTitle: "That’s the end of the show",
@@ -96,9 +96,9 @@ export const liveConsole = {
     rehearsal: "Répétition",
     clock: {
       left: "restant · fin à {{time}}",
-      over: "de trop · fin prévue à {{time}}",
+      over: "de trop · fin à {{time}}",
       untilStart: "avant le début à {{time}}",
-      late: "de retard · prévue à {{time}}",
+      late: "de retard sur {{time}}",
       progress: "Avancement de la séquence",
     },
     finishedTitle: "Le conducteur est terminé",

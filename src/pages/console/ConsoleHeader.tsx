@@ -7,6 +7,7 @@ import More from "iconsax-react-nativejs/dist/cjs/More";
 import RotateLeft from "iconsax-react-nativejs/dist/cjs/RotateLeft";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { AppText } from "../../components/AppText";
 import { IconButton } from "../../components/IconButton";
 import { ScreenHeader } from "../../components/screen/ScreenHeader";
 import { MenuSheet } from "../../components/sheet/MenuSheet";
@@ -16,9 +17,10 @@ import type { AgencyEvent } from "../../domain/event/event";
 import { getTimeZoneCity } from "../../domain/time/zonedTime";
 import { useNow } from "../../hooks/useNow";
 import { useFormatters } from "../../i18n/LanguageProvider";
-import { EventStatusBadge } from "../events/EventStatusBadge";
 import { SupplierSheet } from "./SupplierSheet";
 import { useShowCommands } from "./useShowCommands";
+
+const EM_SPACE = "\u2003";
 
 type Props = { event: AgencyEvent; cues: readonly Cue[]; toastOffset?: number };
 
@@ -40,8 +42,19 @@ export function ConsoleHeader({ event, cues, toastOffset }: Props): ReactNode {
     <>
       <ScreenHeader
         title={event.name}
-        subtitle={joinFacts(formatTime(now, timeZone), getTimeZoneCity(timeZone))}
-        badge={<EventStatusBadge status={event.status} />}
+        subtitle={
+          <>
+            {joinFacts(formatTime(now, timeZone), getTimeZoneCity(timeZone))}
+            {EM_SPACE}
+            <AppText
+              variant="label"
+              tone={event.status === "live" ? "success" : "neutral"}
+              maxFontSizeMultiplier={1.3}
+            >
+              {t(`events.status.${event.status}`)}
+            </AppText>
+          </>
+        }
         onBack={() => navigation.goBack()}
       >
         <IconButton

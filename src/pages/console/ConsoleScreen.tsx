@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Screen } from "../../components/screen/Screen";
 import { ScreenFooter } from "../../components/screen/ScreenFooter";
@@ -8,6 +8,7 @@ import { canRunCues } from "../../domain/cue/cueActions";
 import type { AgencyEvent } from "../../domain/event/event";
 import { useCloseWhenMissing } from "../../hooks/useCloseScreen";
 import { useIsTablet } from "../../hooks/useIsTablet";
+import { useServices } from "../../hooks/useServices";
 import { useRecord } from "../../redux/hooks";
 import type { StackScreenProps } from "../../routes/routeParams";
 import { AppThemeProvider } from "../../theme/AppThemeProvider";
@@ -17,7 +18,6 @@ import { ConsoleHeader } from "./ConsoleHeader";
 import { ConsoleList } from "./ConsoleList";
 import { ConsoleSidePane } from "./ConsoleSidePane";
 import { PinnedIncidents } from "./PinnedIncidents";
-import { useConsoleSession } from "./useConsoleSession";
 
 const TOAST_MARGIN = 8;
 
@@ -25,7 +25,8 @@ export function ConsoleScreen({ route }: StackScreenProps<"Console">): ReactNode
   const { eventId } = route.params;
   const event = useRecord("events", eventId);
   const isFocused = useIsFocused();
-  useConsoleSession(eventId);
+  const { system } = useServices();
+  useEffect(() => system.keepScreenAwake(), [system]);
   useCloseWhenMissing(event === undefined);
   if (event === undefined) return null;
   return (

@@ -5,6 +5,7 @@ import { Banner } from "../../components/Banner";
 import type { Cue } from "../../domain/cue/cue";
 import { hasRehearsedCues } from "../../domain/cue/cueActions";
 import type { AgencyEvent } from "../../domain/event/event";
+import { useNow } from "../../hooks/useNow";
 import { useShowCommands } from "./useShowCommands";
 
 type Props = { event: AgencyEvent; cues: readonly Cue[]; toastOffset?: number };
@@ -13,7 +14,8 @@ type Props = { event: AgencyEvent; cues: readonly Cue[]; toastOffset?: number };
 export function RehearsalBanner({ event, cues, toastOffset }: Props): ReactNode {
   const { t } = useTranslation();
   const { resetShow } = useShowCommands(event.id, toastOffset);
-  if (!hasRehearsedCues(event, cues)) return null;
+  const now = useNow();
+  if (!hasRehearsedCues(event, cues, now)) return null;
   return (
     <Banner
       icon={RotateLeft}

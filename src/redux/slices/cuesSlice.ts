@@ -13,7 +13,7 @@ import { applyCueFields, insertCueCopy, type CueFields } from "../../domain/cue/
 import { applyMove } from "../../domain/cue/cueMove";
 import { findRunningCue } from "../../domain/cue/cueOrder";
 import type { AgencyEvent } from "../../domain/event/event";
-import { applyEventStatus, getStatusAfterLive } from "../../domain/event/eventStatus";
+import { applyEventStatus } from "../../domain/event/eventStatus";
 import type { Instant } from "../../domain/time/zonedTime";
 import { selectSortedCues } from "../selectors/cueSelectors";
 import { createWorkspaceSlice } from "../workspace/createWorkspaceSlice";
@@ -130,14 +130,6 @@ export const cuesSlice = createWorkspaceSlice("cues", {
       putRecords(draft, "events", [applyEventStatus(event, "confirmed", now)]);
     }
   },
-
-  endRehearsal(draft, { payload: { eventId, now } }: PayloadAction<EventCommand>) {
-    const event = findRecord(draft, "events", eventId);
-    const hasRunningCue = findRunningCue(getRecords(draft, "cues", eventId)) !== undefined;
-    if (event && getStatusAfterLive(event, hasRunningCue, now) === "confirmed") {
-      putRecords(draft, "events", [applyEventStatus(event, "confirmed", now)]);
-    }
-  },
 });
 
 export const {
@@ -152,5 +144,4 @@ export const {
   reopenCue,
   delayCues,
   resetRunOfShow,
-  endRehearsal,
 } = cuesSlice.actions;

@@ -36,11 +36,13 @@ function isRunningCue(record: Entity | undefined): boolean {
 
 /** Drops the revisions that would resume a cue while a cue started since then is running. */
 function keepSingleRunningCue(draft: Workspace, revisions: Revision[]): Revision[] {
-  const revisedIds = new Set(revisions.map(({ current }) => current?.id));
-  return revisions.filter(({ reverted }) => {
-    if (reverted === undefined || !isRunningCue(reverted)) return true;
+  const stoppedIds = new Set(
+    revisions.filter(({ reverted }) => !isRunningCue(reverted)).map(({ current }) => current?.id),
+  );
+  return revisions.filter(({ current, reverted }) => {
+    if (reverted === undefined || !isRunningCue(reverted) || isRunningCue(current)) return true;
     const cues = getRecords(draft, "cues", getEventId(reverted));
-    return !cues.some((cue) => isRunningCue(cue) && !revisedIds.has(cue.id));
+    return !cues.some((cue) => isRunningCue(cue) && !stoppedIds.has(cue.id));
   });
 }
 
