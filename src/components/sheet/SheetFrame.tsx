@@ -6,6 +6,7 @@ import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast from "react-native-toast-message";
 import { defineStyles } from "../../theme/defineStyles";
 import { FORM_MAX_WIDTH } from "../../theme/layout";
 import { AppText } from "../AppText";
@@ -33,6 +34,9 @@ export function SheetFrame({
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+
+  // A toast draws above sheets, where its Undo button would cover their controls.
+  useEffect(() => Toast.hide(), []);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
