@@ -47,5 +47,13 @@ const useStyles = defineStyles((palette) => ({
   first: { borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
   last: { borderBottomLeftRadius: CARD_RADIUS, borderBottomRightRadius: CARD_RADIUS },
   selected: { backgroundColor: palette.tones.accent.container },
-  hairline: { height: 1, marginHorizontal: CARD_PADDING, backgroundColor: palette.divider },
+  // Out of the flow, because FlashList ignores a change of 1 in a recycled row's height.
+  hairline: {
+    position: "absolute",
+    bottom: 0,
+    start: CARD_PADDING,
+    end: CARD_PADDING,
+    height: 1,
+    backgroundColor: palette.divider,
+  },
 }));
