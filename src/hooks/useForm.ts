@@ -92,7 +92,8 @@ export function useForm<Values extends object, Output>(
     getFieldProps: (name) => ({
       value: formik.values[name],
       error: errors[name],
-      onChange: (value) => void formik.setFieldValue(name, value),
+      // Formik's setFieldValue would delete the key of an undefined value, and "None" with it.
+      onChange: (value) => void formik.setValues((values) => ({ ...values, [name]: value })),
     }),
   };
 }
