@@ -31,6 +31,11 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: "react-native-worklets/jest/resolver",
+    // Metro resolves this entry to its source. Babel cannot workletize its CommonJS build.
+    moduleNameMapper: {
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    },
     setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/setupNativeMocks.js"],
     setupFilesAfterEnv: ["<rootDir>/test/setupScreenTests.ts"],
     testMatch: ["<rootDir>/**/*.test.tsx", "<rootDir>/src/infrastructure/**/*.test.ts"],
