@@ -1,5 +1,6 @@
 import { useRef, type ReactNode } from "react";
 import type { FlatList } from "react-native";
+import { Card } from "../../components/Card";
 import { FormColumn } from "../../components/screen/FormColumn";
 import { Screen } from "../../components/screen/Screen";
 import { ScreenHeader } from "../../components/screen/ScreenHeader";
@@ -51,9 +52,13 @@ export function ChecklistScreen({ route, navigation }: StackScreenProps<"Checkli
         >
           <ChecklistMenu checklist={checklist} />
         </ScreenHeader>
-        <Toolbar>
-          <ChecklistProgressBar checklist={checklist} />
-        </Toolbar>
+        {checklist.items.length > 0 && (
+          <Toolbar>
+            <Card>
+              <ChecklistProgressBar checklist={checklist} />
+            </Card>
+          </Toolbar>
+        )}
         <ChecklistItemList
           ref={listRef}
           checklist={checklist}

@@ -1,19 +1,24 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import Add from "iconsax-react-nativejs/dist/cjs/Add";
 import { useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View, type TextInput } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { AppIcon } from "../../components/AppIcon";
 import { AppText } from "../../components/AppText";
-import { Button } from "../../components/Button";
 import { useConfirmDiscard } from "../../components/dialog/useConfirmDiscard";
 import { BareInput } from "../../components/form/BareInput";
 import { useFieldBoxStyle } from "../../components/form/Field";
 import { FOOTER_PADDING, ScreenFooter } from "../../components/screen/ScreenFooter";
 import { useFloatingBarBottom } from "../../components/screen/useBottomClearance";
+import { Touchable } from "../../components/Touchable";
 import { checklistItemSchema, type Checklist } from "../../domain/checklist/checklist";
 import { isChecklistFull } from "../../domain/checklist/checklistItems";
 import { MAX_CHECKLIST_ITEMS } from "../../domain/limits";
 import { describeIssue } from "../../i18n/describeIssue";
+import { useAppTheme } from "../../theme/appTheme";
+import { defineStyles } from "../../theme/defineStyles";
+import { CARD_RADIUS } from "../../theme/layout";
 
 type Props = {
   checklist: Checklist;
@@ -24,12 +29,15 @@ type Props = {
 /** Adds items one after another: the input keeps its focus after each one. */
 export function NewItemBar({ checklist, onAdd }: Props): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const { palette } = useAppTheme();
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const footerBottom = useFloatingBarBottom();
   const [text, setText] = useState("");
   const [error, setError] = useState<string>();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
   const isSubmitting = useRef(false);
   const boxStyle = useFieldBoxStyle(isFocused, error !== undefined);
 
@@ -54,6 +62,11 @@ export function NewItemBar({ checklist, onAdd }: Props): ReactNode {
     isSubmitting.current = false;
   }
 
+  function focusAndSubmit(): void {
+    inputRef.current?.focus();
+    if (text !== "") void submitItem();
+  }
+
   function changeText(nextText: string): void {
     setText(nextText);
     setError(undefined);
@@ -70,6 +83,7 @@ export function NewItemBar({ checklist, onAdd }: Props): ReactNode {
         <View style={styles.line}>
           <View style={[boxStyle, styles.box]}>
             <BareInput
+              ref={inputRef}
               label={t("checklists.item.new")}
               placeholder={t("checklists.item.new")}
               autoFocus={checklist.items.length === 0}
@@ -82,14 +96,23 @@ export function NewItemBar({ checklist, onAdd }: Props): ReactNode {
               onBlur={() => setIsFocused(false)}
             />
           </View>
-          <Button label={t("common.add")} onPress={submitItem} />
+          <Touchable label={t("common.add")} onPress={focusAndSubmit} style={styles.button}>
+            <AppIcon icon={Add} size={26} color={palette.onAccent} />
+          </Touchable>
         </View>
       </ScreenFooter>
     </KeyboardStickyView>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((palette) => ({
   line: { flexDirection: "row", gap: 8 },
   box: { flex: 1 },
-});
+  button: {
+    width: 52,
+    borderRadius: CARD_RADIUS,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: palette.accent,
+  },
+}));

@@ -5,7 +5,7 @@ import { CheckMark } from "../../components/Checkbox";
 import { Row } from "../../components/list/Row";
 import type { ItemStatus } from "./useTemplateSelection";
 
-type Props = { title: string; subtitle: string; status: ItemStatus; onToggle: () => void };
+type Props = { title: string; subtitle?: string; status: ItemStatus; onToggle: () => void };
 
 export function TemplateItemRow({ title, subtitle, status, onToggle }: Props): ReactNode {
   const { t } = useTranslation();

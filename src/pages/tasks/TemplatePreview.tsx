@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
 import { GroupedList } from "../../components/list/GroupedList";
-import { RowGroup } from "../../components/list/RowGroup";
 import { SectionHeader } from "../../components/list/SectionHeader";
 import { FormColumn } from "../../components/screen/FormColumn";
 import { ScreenFooter } from "../../components/screen/ScreenFooter";
@@ -16,6 +15,7 @@ import type { TemplateId } from "../../domain/template/template";
 import { useFormatters } from "../../i18n/LanguageProvider";
 import { CARD_GAP } from "../../theme/layout";
 import { formatGroupName, formatOffset } from "./formatOffset";
+import { TemplateChecklist } from "./TemplateChecklist";
 import { TemplateItemRow } from "./TemplateItemRow";
 import { TemplateSummary } from "./TemplateSummary";
 import { useTemplateSelection, type PreviewTask } from "./useTemplateSelection";
@@ -74,22 +74,6 @@ export function TemplatePreview({ event, templateId }: Props): ReactNode {
     </View>
   );
 
-  const footer = (
-    <>
-      <SectionHeader title={t("templates.picker.checklist")} />
-      <RowGroup>
-        <TemplateItemRow
-          title={t(`templates.${templateId}.checklistName`)}
-          subtitle={joinFacts(
-            ...t(`templates.${templateId}.checklistItems`, { returnObjects: true }),
-          )}
-          status={checklistStatus}
-          onToggle={selection.toggleChecklist}
-        />
-      </RowGroup>
-    </>
-  );
-
   return (
     <>
       <FormColumn isFilling>
@@ -101,7 +85,13 @@ export function TemplatePreview({ event, templateId }: Props): ReactNode {
           }))}
           getKey={(task) => task.name}
           header={header}
-          footer={footer}
+          footer={
+            <TemplateChecklist
+              templateId={templateId}
+              status={checklistStatus}
+              onToggle={selection.toggleChecklist}
+            />
+          }
           renderRow={(task) => (
             <TemplateItemRow
               title={t(`templates.tasks.${task.name}`)}
