@@ -1,5 +1,6 @@
 /** Brings react-native-web closer to a phone, so that src/ needs no browser branch. */
 import { BackHandler, I18nManager, TextInput } from "react-native";
+import { findAncestorProp } from "./findAncestorProp";
 import { previewOptions } from "./previewOptions";
 
 const isRTL = previewOptions.isRightToLeft;
@@ -27,6 +28,12 @@ Element.prototype.scroll = function scrollFromLeft(this: Element, options?: Scro
   const left = options?.left === undefined ? undefined : options.left - hiddenWidth;
   Reflect.apply(scroll, this, [{ ...options, left }]);
 } as Element["scroll"];
+
+// react-native-web ignores submitBehavior="submit", and blurs an input after Enter.
+const { blur } = HTMLElement.prototype;
+HTMLInputElement.prototype.blur = function blurUnlessSubmitting(): void {
+  if (findAncestorProp(this, "submitBehavior") !== "submit") blur.call(this);
+};
 
 const styleSheet = document.createElement("style");
 styleSheet.textContent = `

@@ -1,3 +1,5 @@
+import { findAncestorProp } from "./findAncestorProp";
+
 const scaledElements = new WeakSet<Element>();
 
 function scaleElement(element: HTMLElement, fontScale: number): void {
@@ -10,20 +12,9 @@ function scaleElement(element: HTMLElement, fontScale: number): void {
   }
 }
 
-type Fiber = {
-  return: Fiber | null;
-  memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
-};
-
-/** react-native-web drops the scaling props, so they are read from the nearest React ancestor that has them. */
 function readFontScaleLimit(element: HTMLElement): number {
-  const fiberEntry = Object.entries(element).find(([key]) => key.startsWith("__reactFiber"));
-  for (let fiber: Fiber | null = fiberEntry?.[1] ?? null; fiber !== null; fiber = fiber.return) {
-    if (fiber.memoizedProps?.allowFontScaling === false) return 1;
-    if (fiber.memoizedProps?.maxFontSizeMultiplier)
-      return fiber.memoizedProps.maxFontSizeMultiplier;
-  }
-  return Infinity;
+  if (findAncestorProp(element, "allowFontScaling") === false) return 1;
+  return Number(findAncestorProp(element, "maxFontSizeMultiplier") ?? Infinity);
 }
 
 /** Imitates a phone's large-text setting, which a browser lacks. */
