@@ -4,9 +4,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import type { FormStatus } from "../../hooks/useForm";
-import { CARD_GAP, FORM_MAX_WIDTH, GUTTER } from "../../theme/layout";
+import { CARD_GAP, GUTTER } from "../../theme/layout";
 import { Button } from "../Button";
 import { useConfirmDiscard } from "../dialog/useConfirmDiscard";
+import { FormColumn } from "../screen/FormColumn";
 import { Screen } from "../screen/Screen";
 import { FOOTER_PADDING, ScreenFooter } from "../screen/ScreenFooter";
 import { ScreenHeader } from "../screen/ScreenHeader";
@@ -45,18 +46,20 @@ export function FormScreen({
 
   return (
     <Screen>
-      <View style={styles.column}>
+      <FormColumn>
         <ScreenHeader title={title} subtitle={subtitle} onBack={() => navigation.goBack()}>
           {headerActions}
         </ScreenHeader>
-      </View>
+      </FormColumn>
       <KeyboardAwareScrollView
         bottomOffset={FOCUSED_FIELD_OFFSET}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         style={styles.body}
       >
-        <View style={[styles.column, styles.fields]}>{children}</View>
+        <FormColumn>
+          <View style={styles.fields}>{children}</View>
+        </FormColumn>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: footerBottom - FOOTER_PADDING }}>
         <ScreenFooter>
@@ -73,6 +76,5 @@ export function FormScreen({
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  column: { width: "100%", maxWidth: FORM_MAX_WIDTH, alignSelf: "center" },
   fields: { paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: 24, gap: CARD_GAP },
 });

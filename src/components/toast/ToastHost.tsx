@@ -4,6 +4,7 @@ import Warning2 from "iconsax-react-nativejs/dist/cjs/Warning2";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 import { MS_PER_SECOND } from "../../domain/time/zonedTime";
 import { useNow } from "../../hooks/useNow";
@@ -33,7 +34,20 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactNode {
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={useBottomClearance()} />;
+  const styles = useStyles();
+  const bottomOffset = useBottomClearance();
+  // The library avoids the keyboard on iOS only, and edge-to-edge Android does not resize for it.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  return (
+    <View style={[styles.host, { bottom: keyboardHeight }]}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={bottomOffset}
+        avoidKeyboard={false}
+      />
+    </View>
+  );
 }
 
 function ToastCard({ message, tone, onUndo }: ToastProps): ReactNode {
@@ -75,6 +89,7 @@ function UndoButton({ onUndo }: { onUndo: () => void }): ReactNode {
 }
 
 const useStyles = defineStyles((palette) => ({
+  host: { position: "absolute", top: 0, start: 0, end: 0, pointerEvents: "box-none" },
   frame: { width: "100%", maxWidth: FORM_MAX_WIDTH, paddingHorizontal: FLOATING_BAR_INSET },
   card: {
     minHeight: 54,
