@@ -96,6 +96,7 @@ function PaymentForm({
     onSaved: onClose,
   });
 
+  const remainderMinor = computeRemainder(costMinor, otherPayments);
   const amountShortcuts = [
     ...DEPOSIT_PERCENTS.map((percent) => ({
       label: formatPercent(percent / 100),
@@ -103,9 +104,16 @@ function PaymentForm({
     })),
     {
       label: otherPayments.length === 0 ? formatPercent(1) : t("budget.payments.remainder"),
-      amountMinor: computeRemainder(costMinor, otherPayments),
+      amountMinor: remainderMinor,
     },
   ].filter(({ amountMinor }) => amountMinor !== 0);
+
+  /** A new balance or full payment settles the line, so its amount follows its name. */
+  function selectKind(kind: (typeof PAYMENT_KINDS)[number]): void {
+    const label = t(`budget.payments.${kind}`);
+    const isSettlement = payment === undefined && kind !== "deposit" && remainderMinor !== 0;
+    form.setValues(isSettlement ? { label, amountText: formatText(remainderMinor) } : { label });
+  }
 
   function removePayment(): void {
     onClose();
@@ -122,13 +130,13 @@ function PaymentForm({
       <View style={styles.fieldWithChips}>
         <TextField {...form.getFieldProps("label")} label={t("budget.payments.label")} />
         <ChipWrap>
-          {PAYMENT_KINDS.map((kind) => t(`budget.payments.${kind}`)).map((label) => (
+          {PAYMENT_KINDS.map((kind) => (
             <Chip
-              key={label}
-              label={label}
+              key={kind}
+              label={t(`budget.payments.${kind}`)}
               fill="field"
-              isSelected={label === form.values.label}
-              onPress={() => form.setValues({ label })}
+              isSelected={t(`budget.payments.${kind}`) === form.values.label}
+              onPress={() => selectKind(kind)}
             />
           ))}
         </ChipWrap>

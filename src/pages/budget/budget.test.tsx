@@ -117,6 +117,14 @@ describe("payments", () => {
     ]);
   });
 
+  test("a full payment takes the line's whole cost", async () => {
+    await renderBudget([buildBudgetLine()]);
+    await pressControl("Seated dinner");
+    await pressControl("Add a payment");
+    await pressControl("Full payment", "radio");
+    expect(getInput("Amount")).toHaveDisplayValue("1000.00");
+  });
+
   test("Mark paid replaces the due row with the paid share", async () => {
     await renderBudget([buildBudgetLine({ payments: [buildPayment()] })]);
     expect(screen.getByText("Deposit due Friday")).toBeOnTheScreen();

@@ -95,6 +95,15 @@ describe("a listed document", () => {
     expect([services.fileSystem.readText(uri), mimeType]).toEqual(["%PDF", "application/pdf"]);
   });
 
+  test("keeps one cached copy however often it is opened", async () => {
+    const { services } = await renderDocuments([buildDocument()]);
+    await pressControl("Venue contract");
+    await pressControl("Venue contract");
+    expect(
+      [...services.fileSystem.files.keys()].filter((uri) => uri.includes("/cache/")),
+    ).toHaveLength(1);
+  });
+
   test("is shared under its title, made safe as a file name", async () => {
     const { services } = await renderDocuments([buildDocument({ title: "../Hall: A/B" })]);
     await chooseMenuItem("Share");

@@ -27,10 +27,11 @@ export function useDocumentActions(): DocumentActions {
     return fileSystem.getFileSize(fileSystem.getAttachmentUri(localPath)) !== null;
   }
 
-  function toOutgoingFile({ title, mime, localPath }: EventDocument): OutgoingFile {
+  function toOutgoingFile({ id, title, mime, localPath }: EventDocument): OutgoingFile {
     return {
       fileName: toSafeFileName(title, getExtension(localPath)),
       mimeType: mime,
+      cacheKey: id,
       sourceUri: fileSystem.getAttachmentUri(localPath),
     };
   }
