@@ -40,14 +40,14 @@ function renderArabicDetail() {
   });
 }
 
-/** Visible text and accessible names. A file format's name is the same in every language. */
+/** Visible text and accessible names. Product and format names are the same in every language. */
 function listLatinLabels() {
   const texts = screen.getAllByText(/./).flatMap(({ children }) => children);
   const labels = screen
     .getAllByLabelText(/./)
     .map(({ props }) => props["aria-label"] ?? props.accessibilityLabel);
   return [...texts, ...labels].filter(
-    (text) => typeof text === "string" && /[a-z]/i.test(text.replace("PDF", "")),
+    (text) => typeof text === "string" && /[a-z]/i.test(text.replace(/Cuebook|Excel|CSV|PDF/g, "")),
   );
 }
 

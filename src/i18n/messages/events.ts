@@ -563,7 +563,7 @@ export const events = {
       title: "保存这些更改？",
       later: "活动推迟 {{duration}}。付款日期不变。",
       earlier: "活动提前 {{duration}}。付款日期不变。",
-      timeZone: "所有钟点保持不变，改按 {{city}} 时间计。",
+      timeZone: "所有钟点保持不变，改按{{city}}时间计。",
       tasks: "随之调整的任务：{{total, number}}",
       cues: "随之调整的待进行环节：{{total, number}}",
       reminders: "随之调整的待发提醒：{{total, number}}",

@@ -1,13 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ComponentProps, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Stat, StatRow } from "../../components/Stat";
 import { Touchable } from "../../components/Touchable";
 import type { AgencyEvent } from "../../domain/event/event";
 import { defineStyles } from "../../theme/defineStyles";
+import { OpenConsoleButton } from "../events/OpenConsoleButton";
 
 type Props = {
   event: AgencyEvent;
@@ -26,10 +25,8 @@ export function FeaturedEventCard({
   stats,
   hasConsoleButton,
 }: Props): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const params = { eventId: event.id };
   return (
     <Card isSummary style={styles.stack}>
       <Touchable
@@ -38,7 +35,7 @@ export function FeaturedEventCard({
           spokenSummary,
           ...stats.map(({ label, value }) => `${label} ${value}`),
         ].join(", ")}
-        onPress={() => navigation.navigate("EventDetail", params)}
+        onPress={() => navigation.navigate("EventDetail", { eventId: event.id })}
         style={styles.stack}
       >
         {summary}
@@ -49,12 +46,7 @@ export function FeaturedEventCard({
           ))}
         </StatRow>
       </Touchable>
-      {hasConsoleButton && (
-        <Button
-          label={t("events.openConsole")}
-          onPress={() => navigation.navigate("Console", params)}
-        />
-      )}
+      {hasConsoleButton && <OpenConsoleButton eventId={event.id} />}
     </Card>
   );
 }

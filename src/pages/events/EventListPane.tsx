@@ -79,6 +79,7 @@ export function EventListPane(listProps: Props): ReactNode {
       <EventMonthList
         {...listProps}
         events={filterByStatus(matches, filter.status, isSearching)}
+        filter={filter}
         now={now}
         emptyState={renderEmptyState()}
       />

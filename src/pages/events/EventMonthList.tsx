@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { List } from "../../components/list/List";
@@ -10,6 +11,7 @@ import { useFormatters } from "../../i18n/LanguageProvider";
 import { useRecord } from "../../redux/hooks";
 import { CARD_GAP } from "../../theme/layout";
 import { EventCard } from "./EventCard";
+import type { EventFilter } from "./EventFilterBar";
 import { EventMenu } from "./EventMenu";
 import { SwipeActions } from "./SwipeActions";
 import { useDeleteAction } from "./useDeleteAction";
@@ -34,6 +36,8 @@ function listEntries(group: MonthGroup): Entry[] {
 type Props = {
   /** Sorted by start. */
   events: readonly AgencyEvent[];
+  /** A change scrolls the list back to its top. */
+  filter: EventFilter;
   now: Instant;
   selectedEventId: string | undefined;
   emptyState: ReactElement;
@@ -42,6 +46,7 @@ type Props = {
 
 export function EventMonthList({
   events,
+  filter,
   now,
   selectedEventId,
   emptyState,
@@ -51,6 +56,11 @@ export function EventMonthList({
   const { formatLocalDate, joinFacts } = useFormatters();
   const [menuEventId, setMenuEventId] = useState<string>();
   const menuEvent = useRecord("events", menuEventId);
+  const list = useRef<FlashListRef<Entry>>(null);
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
 
   function formatMonth({ firstDate, isPast }: MonthGroup): string {
     const isThisYear = firstDate.slice(0, 4) === now.slice(0, 4);
@@ -65,6 +75,7 @@ export function EventMonthList({
   return (
     <>
       <List
+        ref={list}
         data={groupEventsByMonth(events, now).flatMap(listEntries)}
         keyExtractor={(entry) => entry.key}
         getItemType={(entry) => entry.kind}

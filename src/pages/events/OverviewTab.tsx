@@ -4,7 +4,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
-import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Chevron } from "../../components/Chevron";
 import { ContactRow } from "../../components/ContactRow";
@@ -20,6 +19,7 @@ import { useRecord, useWorkspace } from "../../redux/hooks";
 import { selectContactsOfKind } from "../../redux/selectors/contactSelectors";
 import type { EventTabProps } from "../../routes/routeParams";
 import { CARD_GAP } from "../../theme/layout";
+import { OpenConsoleButton } from "./OpenConsoleButton";
 import { OverviewHeader } from "./OverviewHeader";
 
 export function OverviewTab({ event }: EventTabProps): ReactNode {
@@ -29,7 +29,6 @@ export function OverviewTab({ event }: EventTabProps): ReactNode {
   const client = useRecord("contacts", event.clientId);
   const allSuppliers = useWorkspace((workspace) => selectContactsOfKind(workspace, "supplier"));
   const suppliers = allSuppliers.filter(({ id }) => event.supplierIds.includes(id));
-  const params = { eventId: event.id };
 
   return (
     <>
@@ -67,7 +66,7 @@ export function OverviewTab({ event }: EventTabProps): ReactNode {
                     subtitle={t("events.overview.linkPeopleHint")}
                     leading={<IconTile icon={UserAdd} />}
                     trailing={<Chevron />}
-                    onPress={() => navigation.navigate("EventEditor", params)}
+                    onPress={() => navigation.navigate("EventEditor", { eventId: event.id })}
                   />
                 </RowGroup>
               </Section>
@@ -84,10 +83,7 @@ export function OverviewTab({ event }: EventTabProps): ReactNode {
       />
       {isEventActive(event) && (
         <ScreenFooter>
-          <Button
-            label={t("events.openConsole")}
-            onPress={() => navigation.navigate("Console", params)}
-          />
+          <OpenConsoleButton eventId={event.id} />
         </ScreenFooter>
       )}
     </>

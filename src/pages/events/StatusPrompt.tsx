@@ -1,6 +1,11 @@
+import InfoCircle from "iconsax-react-nativejs/dist/cjs/InfoCircle";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner } from "../../components/Banner";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { IconTile } from "../../components/IconTile";
 import type { AgencyEvent, EventStatus } from "../../domain/event/event";
 import { getEventDayPhase } from "../../domain/event/eventDay";
 import { getRestoredStatus } from "../../domain/event/eventStatus";
@@ -18,7 +23,7 @@ type Prompt = {
 function findPrompt(event: AgencyEvent, now: Instant): Prompt | undefined {
   switch (event.status) {
     case "draft":
-      return { name: "draft", tone: "accent", target: "confirmed" };
+      return { name: "draft", tone: "neutral", target: "confirmed" };
     case "cancelled":
       return { name: "cancelled", tone: "danger", target: "draft" };
     case "archived":
@@ -41,11 +46,20 @@ export function StatusPrompt({ event }: { event: AgencyEvent }): ReactNode {
   if (prompt === undefined) return null;
   const { icon, label, onPress } = getStatusAction(event, prompt.target);
   return (
-    <Banner
-      icon={icon}
-      tone={prompt.tone}
-      message={t(`events.prompts.${prompt.name}`)}
-      actions={[{ label, onPress }]}
-    />
+    <Card isSummary style={styles.card}>
+      <View style={styles.line}>
+        <IconTile icon={InfoCircle} tone={prompt.tone} />
+        <AppText variant="secondary" style={styles.message}>
+          {t(`events.prompts.${prompt.name}`)}
+        </AppText>
+      </View>
+      <Button variant="tonal" icon={icon} label={label} onPress={onPress} />
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 12 },
+  line: { flexDirection: "row", alignItems: "center", gap: 12 },
+  message: { flex: 1 },
+});

@@ -72,13 +72,15 @@ export function SwipeActions({ itemKey, actions, children }: Props): ReactNode {
       onSwipeableClose={() => setRevealedKey(undefined)}
       containerStyle={styles.container}
     >
-      {children}
+      <View style={isRevealed && styles.inert}>{children}</View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
   container: { borderRadius: CARD_RADIUS },
+  // A tap on the displaced child only closes the actions.
+  inert: { pointerEvents: "none" },
   actions: { flexDirection: "row" },
   action: {
     width: ACTION_WIDTH,

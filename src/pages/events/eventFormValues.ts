@@ -1,6 +1,7 @@
 import type { AgencyEvent } from "../../domain/event/event";
 import { parseInteger } from "../../domain/text/digits";
 import { toEditedInstant, toLocalDateTime, type LocalDateTime } from "../../domain/time/zonedTime";
+import type { Formatters } from "../../i18n/formatters";
 
 export type EventFormValues = Pick<
   AgencyEvent,
@@ -14,7 +15,7 @@ export type EventFormValues = Pick<
   notes: string;
 };
 
-export function toFormValues(event: AgencyEvent): EventFormValues {
+export function toFormValues(event: AgencyEvent, { localizeDigits }: Formatters): EventFormValues {
   return {
     name: event.name,
     startAt: toLocalDateTime(event.startAt, event.timeZone),
@@ -23,7 +24,7 @@ export function toFormValues(event: AgencyEvent): EventFormValues {
     venue: event.venue ?? "",
     clientId: event.clientId,
     supplierIds: event.supplierIds,
-    expectedGuests: String(event.expectedGuests ?? ""),
+    expectedGuests: localizeDigits(String(event.expectedGuests ?? "")),
     currency: event.currency,
     status: event.status,
     notes: event.notes ?? "",

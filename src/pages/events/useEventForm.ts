@@ -19,6 +19,7 @@ import { useCommit } from "../../hooks/useCommit";
 import { useForm, type Form, type FormErrors } from "../../hooks/useForm";
 import { useNow } from "../../hooks/useNow";
 import { useServices } from "../../hooks/useServices";
+import { useFormatters } from "../../i18n/LanguageProvider";
 import { useRecords, useSettings, useWorkspace } from "../../redux/hooks";
 import { selectHasRunningCue } from "../../redux/selectors/eventSelectors";
 import { addEvent, updateEvent } from "../../redux/slices/eventsSlice";
@@ -39,6 +40,7 @@ type EventForm = { form: Form<EventFormValues>; statuses: EventStatus[] };
 export function useEventForm({ event, clientId, onSaved }: Options): EventForm {
   const { t } = useTranslation();
   const { clock, createId, localization } = useServices();
+  const formatters = useFormatters();
   const { currency } = useSettings();
   const now = useNow();
   const commit = useCommit();
@@ -78,7 +80,7 @@ export function useEventForm({ event, clientId, onSaved }: Options): EventForm {
   }
 
   const form = useForm({
-    initialValues: toFormValues(original),
+    initialValues: toFormValues(original, formatters),
     toInput: (values) => applyFormValues(original, values),
     schema: eventSchema,
     validate: validateValues,

@@ -6,9 +6,9 @@ import {
   type EventEdit,
   type EventEditPreview,
 } from "../../domain/event/eventEdit";
-import { getTimeZoneCity } from "../../domain/time/zonedTime";
 import { formatDuration } from "../../i18n/formatDuration";
 import { useFormatters } from "../../i18n/LanguageProvider";
+import { getTimeZoneName } from "../../i18n/timeZoneNames";
 import { useAppStore } from "../../redux/hooks";
 import { selectEventRecords } from "../../redux/selectors/eventSelectors";
 import { findRecord } from "../../redux/workspace/workspace";
@@ -21,7 +21,7 @@ type ReviewChoice = { shiftsCues: boolean };
  */
 export function useReviewEdit(): (edit: EventEdit) => Promise<ReviewChoice | undefined> {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const { language, formatMoney } = useFormatters();
   const { showDialog } = useDialogs();
   const store = useAppStore();
 
@@ -50,7 +50,9 @@ export function useReviewEdit(): (edit: EventEdit) => Promise<ReviewChoice | und
     }
     if (details.length === 0) return [];
     if (timeZone !== targetTimeZone) {
-      details.unshift(t("events.review.timeZone", { city: getTimeZoneCity(targetTimeZone) }));
+      details.unshift(
+        t("events.review.timeZone", { city: getTimeZoneName(targetTimeZone, language) }),
+      );
     }
     if (dayCount !== 0) {
       const duration = t("common.dayCount", { count: Math.abs(dayCount) });
