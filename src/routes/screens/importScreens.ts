@@ -1,3 +1,6 @@
+import { ImportScreen } from "../../pages/import/ImportScreen";
 import type { ScreenLoaders } from "./screenLoaders";
 
-export const importScreens: ScreenLoaders = {};
+export const importScreens: ScreenLoaders = {
+  stack: { Import: () => ImportScreen },
+};

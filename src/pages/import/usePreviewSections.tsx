@@ -1,0 +1,139 @@
+import difference from "lodash/difference";
+import partition from "lodash/partition";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { CheckMark } from "../../components/Checkbox";
+import type { ListSection } from "../../components/list/GroupedList";
+import { Row } from "../../components/list/Row";
+import type { SectionHeaderProps } from "../../components/list/SectionHeader";
+import type { AgencyEvent } from "../../domain/event/event";
+import type { Guest } from "../../domain/guest/guest";
+import type { ImportPlan } from "../../domain/import/importPlan";
+import type { RowIssue, SkipReason, WarningReason } from "../../domain/import/listDefinition";
+import { useFormatters } from "../../i18n/LanguageProvider";
+import { EntryRow } from "./EntryRow";
+
+export type PreviewTab = "entries" | "columns" | "skipped" | "warnings" | "missing";
+
+export type PreviewItem = { key: string; renderRow: () => ReactNode };
+
+export type Selection<Key> = {
+  keys: ReadonlySet<Key>;
+  onChange: (keys: ReadonlySet<Key>) => void;
+};
+
+type Options = {
+  tab: PreviewTab;
+  plan: ImportPlan;
+  event: AgencyEvent;
+  includedRows: Selection<number>;
+  removedGuests: Selection<string>;
+};
+
+type RowText = { title: string; subtitle: string };
+type SelectableRow<Key> = { key: Key; describeRow: () => RowText };
+
+function toggleKey<Key>({ keys, onChange }: Selection<Key>, key: Key): void {
+  const nextKeys = new Set(keys);
+  if (!nextKeys.delete(key)) nextKeys.add(key);
+  onChange(nextKeys);
+}
+
+/** Returns the list sections of one tab. A row's text is formatted only when the row is drawn. */
+export function usePreviewSections(options: Options): ListSection<PreviewItem>[] {
+  const { tab, plan, event, includedRows, removedGuests } = options;
+  const { t } = useTranslation();
+  const { joinFacts } = useFormatters();
+
+  function describeIssue({
+    rowNumber,
+    reason,
+    text,
+  }: RowIssue<SkipReason | WarningReason>): RowText {
+    const subtitle = joinFacts(
+      t("imports.rowNumber", { rowNumber }),
+      t(`imports.reasons.${reason}`),
+    );
+    return { title: text, subtitle };
+  }
+
+  function describeGuest({ name, group, company }: Guest): RowText {
+    return { title: name, subtitle: joinFacts(group, company) };
+  }
+
+  function createPlainSection<Item>(
+    title: string,
+    items: readonly Item[],
+    describeItem: (item: Item) => RowText,
+  ): ListSection<PreviewItem> {
+    return {
+      key: title,
+      header: { title },
+      items: items.map((item, index) => ({
+        key: `${tab}:plain:${index}`,
+        renderRow: () => <Row {...describeItem(item)} />,
+      })),
+    };
+  }
+
+  function createSelectableSection<Key>(
+    title: string,
+    rows: readonly SelectableRow<Key>[],
+    selection: Selection<Key>,
+  ): ListSection<PreviewItem> {
+    const isAllSelected = rows.every(({ key }) => selection.keys.has(key));
+    const action: SectionHeaderProps["action"] = {
+      label: isAllSelected ? t("imports.selectNone") : t("imports.selectAll"),
+      onPress: () => selection.onChange(new Set(isAllSelected ? [] : rows.map(({ key }) => key))),
+    };
+    const items = rows.map(({ key, describeRow }, index) => ({
+      key: `${tab}:selectable:${index}`,
+      renderRow: () => (
+        <Row
+          {...describeRow()}
+          role="checkbox"
+          aria-checked={selection.keys.has(key)}
+          leading={<CheckMark isChecked={selection.keys.has(key)} />}
+          onPress={() => toggleKey(selection, key)}
+        />
+      ),
+    }));
+    return { key: title, header: { title, action }, items };
+  }
+
+  switch (tab) {
+    case "columns":
+      return [];
+    case "entries": {
+      const items = plan.entries.map((entry) => ({
+        key: `${tab}:${entry.rowNumber}`,
+        renderRow: () => <EntryRow entry={entry} event={event} />,
+      }));
+      return [{ key: tab, items }];
+    }
+    case "warnings":
+      return [createPlainSection(t("imports.warningsTitle"), plan.warnings, describeIssue)];
+    case "skipped": {
+      const optionalRows = plan.optionalRows.map((issue) => ({
+        key: issue.rowNumber,
+        describeRow: () => describeIssue(issue),
+      }));
+      const unusableRows = difference(plan.skippedRows, plan.optionalRows);
+      return [
+        createSelectableSection(t("imports.skipped.optional"), optionalRows, includedRows),
+        createPlainSection(t("imports.skipped.unusable"), unusableRows, describeIssue),
+      ];
+    }
+    case "missing": {
+      const [arrivedGuests, absentGuests] = partition(plan.missingGuests, "checkedInAt");
+      const removableRows = absentGuests.map((guest) => ({
+        key: guest.id,
+        describeRow: () => describeGuest(guest),
+      }));
+      return [
+        createSelectableSection(t("imports.missing.removable"), removableRows, removedGuests),
+        createPlainSection(t("imports.missing.arrived"), arrivedGuests, describeGuest),
+      ];
+    }
+  }
+}
