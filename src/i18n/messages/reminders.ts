@@ -37,7 +37,7 @@ export const reminders = {
     },
     exactAlarm: {
       title: "Ring on the minute",
-      message: "Android can delay reminders unless “Alarms & reminders” is allowed for Cuebook.",
+      message: "Allow “Alarms & reminders”, or Android may deliver late.",
     },
     editor: {
       title: "Title",
@@ -107,8 +107,7 @@ export const reminders = {
     },
     exactAlarm: {
       title: "À la minute près",
-      message:
-        "Android peut retarder les rappels si « Alarmes et rappels » n’est pas autorisé pour Cuebook.",
+      message: "Autorisez « Alarmes et rappels » pour éviter les retards.",
     },
     editor: {
       title: "Titre",
@@ -174,7 +173,7 @@ export const reminders = {
     },
     exactAlarm: {
       title: "تنبيه في الموعد تمامًا",
-      message: "قد يؤخّر أندرويد التذكيرات ما لم تمنح التطبيق إذن «المنبّهات والتذكيرات».",
+      message: "اسمح بـ«المنبّهات والتذكيرات» كي لا يؤخّرها أندرويد.",
     },
     editor: {
       title: "العنوان",

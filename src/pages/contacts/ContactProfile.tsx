@@ -51,6 +51,14 @@ export function ContactProfile({
   const summary = (
     <View style={styles.summary}>
       <ContactCard contact={contact} onEdit={openEditor} />
+      {kind === "client" && (
+        <Button
+          icon={Add}
+          label={t("contacts.detail.newEvent")}
+          style={styles.newEvent}
+          onPress={() => navigation.navigate("EventEditor", { clientId: id })}
+        />
+      )}
       {totals.length > 0 && <SectionHeader title={t(`contacts.detail.totals.${kind}`)} />}
       <View style={styles.totals}>
         {totals.map((currencyTotals) => (
@@ -58,15 +66,6 @@ export function ContactProfile({
         ))}
       </View>
     </View>
-  );
-
-  const newEventButton = (
-    <Button
-      icon={Add}
-      label={t("contacts.detail.newEvent")}
-      style={events.length > 0 && styles.newEvent}
-      onPress={() => navigation.navigate("EventEditor", { clientId: id })}
-    />
   );
 
   return (
@@ -104,15 +103,12 @@ export function ContactProfile({
             />
           )
         }
-        footer={kind === "client" && events.length > 0 ? newEventButton : undefined}
         emptyState={
           <EmptyState
             icon={Calendar}
             title={t("contacts.detail.noEvents")}
             hint={t(`contacts.detail.noEventsHint.${kind}`)}
-          >
-            {kind === "client" ? newEventButton : undefined}
-          </EmptyState>
+          />
         }
       />
     </>
@@ -120,7 +116,7 @@ export function ContactProfile({
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingTop: 2, gap: 4 },
+  summary: { paddingTop: 2 },
   totals: { gap: CARD_GAP },
   newEvent: { marginTop: CARD_GAP },
 });

@@ -1,4 +1,5 @@
 import { Component, type ReactNode } from "react";
+import { DialogProvider } from "../../components/dialog/DialogProvider";
 import { RecoveryScreen } from "./RecoveryScreen";
 
 type State = { hasError: boolean };
@@ -13,7 +14,9 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
 
   render(): ReactNode {
     return this.state.hasError ? (
-      <RecoveryScreen onReopen={() => this.setState({ hasError: false })} />
+      <DialogProvider>
+        <RecoveryScreen onReopen={() => this.setState({ hasError: false })} />
+      </DialogProvider>
     ) : (
       this.props.children
     );

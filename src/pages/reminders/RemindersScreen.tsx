@@ -65,13 +65,15 @@ export function RemindersScreen({ navigation }: StackScreenProps<"Reminders">): 
     }));
   }
 
-  const exactAlarmHint = system.openExactAlarmSettings && reminders.length > 0 && (
-    <View style={styles.footer}>
-      <RowGroup>
-        <ExactAlarmRow openSettings={system.openExactAlarmSettings} />
-      </RowGroup>
-    </View>
-  );
+  const exactAlarmHint = system.openExactAlarmSettings &&
+    status === "upcoming" &&
+    reminders.length > 0 && (
+      <View style={styles.footer}>
+        <RowGroup>
+          <ExactAlarmRow openSettings={system.openExactAlarmSettings} />
+        </RowGroup>
+      </View>
+    );
 
   return (
     <Screen>

@@ -1,0 +1,26 @@
+import { INDEX_KEY } from "../../../src/redux/persistence/storageFormat";
+import type { Scenario } from "../scenario";
+
+// The preview writes to IndexedDB in the background.
+const WRITE_DELAY_MS = 500;
+
+function createIndexScenario(name: string, indexJson: string): Scenario {
+  return {
+    name,
+    isFreshInstall: true,
+    async arrange({ page, findControl, t }) {
+      await page.evaluate(({ key, json }) => cuebookPreview.services.storage.setItem(key, json), {
+        key: INDEX_KEY,
+        json: indexJson,
+      });
+      await page.waitForTimeout(WRITE_DELAY_MS);
+      await page.reload();
+      await findControl(t("common.retry")).waitFor();
+    },
+  };
+}
+
+export const scenarios: Scenario[] = [
+  createIndexScenario("launch-unreadable", "{"),
+  createIndexScenario("launch-newer-version", '{"schemaVersion":99}'),
+];
