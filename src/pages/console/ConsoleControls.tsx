@@ -15,7 +15,7 @@ import type { AgencyEvent } from "../../domain/event/event";
 import { useCueCommands } from "../cues/useCueCommands";
 import { DelaySheet } from "./DelaySheet";
 import { useShowCommands } from "./useShowCommands";
-import { useSingleTap } from "./useSingleTap";
+import { DOUBLE_TAP_WINDOW_MS, useSingleTap } from "./useSingleTap";
 
 // Bounds the height of the Start button. The list shows the whole title.
 const MAX_BUTTON_TITLE_LENGTH = 32;
@@ -31,6 +31,7 @@ export function ConsoleControls({ event, cues, toastOffset }: Props): ReactNode 
   const { startCue, finishCue, skipCue } = useCueCommands(event, toastOffset);
   const { completeEvent } = useShowCommands(event.id, toastOffset);
   const [isDelayOpen, setIsDelayOpen] = useState(false);
+  const [isLocked, setIsLocked] = useState(false);
   const { cueToStart, cueToFinish, cueToSkip, canDelay, canComplete } = getAllowedCueActions(
     event,
     cues,
@@ -40,6 +41,13 @@ export function ConsoleControls({ event, cues, toastOffset }: Props): ReactNode 
   const pressMain = useSingleTap(() => (cueToStart ? startCue(cueToStart) : completeEvent()));
   const pressDone = useSingleTap(() => cueToFinish && finishCue(cueToFinish));
   const pressSkip = useSingleTap(() => cueToSkip && skipCue(cueToSkip));
+
+  // The sheet's buttons lie over these, so the second tap of a double tap would land here.
+  function closeDelaySheet(): void {
+    setIsDelayOpen(false);
+    setIsLocked(true);
+    setTimeout(() => setIsLocked(false), DOUBLE_TAP_WINDOW_MS);
+  }
 
   function getMainButtonProps(): { label: string; icon?: Icon; isDisabled?: boolean } {
     if (cueToStart) {
@@ -57,7 +65,7 @@ export function ConsoleControls({ event, cues, toastOffset }: Props): ReactNode 
   ] as const;
 
   return (
-    <>
+    <View style={[styles.controls, isLocked && styles.locked]}>
       <View style={styles.line}>
         {secondaryButtons.map(({ name, icon, ...buttonProps }) => (
           <Button
@@ -72,18 +80,15 @@ export function ConsoleControls({ event, cues, toastOffset }: Props): ReactNode 
       </View>
       <Button {...getMainButtonProps()} onPress={pressMain} />
       {isDelayOpen && (
-        <DelaySheet
-          event={event}
-          cues={cues}
-          toastOffset={toastOffset}
-          onClose={() => setIsDelayOpen(false)}
-        />
+        <DelaySheet event={event} cues={cues} toastOffset={toastOffset} onClose={closeDelaySheet} />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  controls: { gap: 8 },
+  locked: { pointerEvents: "none" },
   line: { flexDirection: "row", gap: 8 },
   secondary: { flexGrow: 1, flexShrink: 1, minWidth: "24%", minHeight: 48, paddingHorizontal: 6 },
 });

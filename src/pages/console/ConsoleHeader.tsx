@@ -14,8 +14,8 @@ import { MenuSheet } from "../../components/sheet/MenuSheet";
 import type { Cue } from "../../domain/cue/cue";
 import { getAllowedCueActions } from "../../domain/cue/cueActions";
 import type { AgencyEvent } from "../../domain/event/event";
-import { getTimeZoneCity } from "../../domain/time/zonedTime";
 import { useNow } from "../../hooks/useNow";
+import { useZoneLabel } from "../../hooks/useZoneLabel";
 import { useFormatters } from "../../i18n/LanguageProvider";
 import { SupplierSheet } from "./SupplierSheet";
 import { useShowCommands } from "./useShowCommands";
@@ -28,6 +28,7 @@ export function ConsoleHeader({ event, cues, toastOffset }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTime, joinFacts } = useFormatters();
+  const getZoneLabel = useZoneLabel();
   const now = useNow();
   const { id: eventId, timeZone } = event;
   const { resetShow, completeEvent } = useShowCommands(eventId, toastOffset);
@@ -44,7 +45,7 @@ export function ConsoleHeader({ event, cues, toastOffset }: Props): ReactNode {
         title={event.name}
         subtitle={
           <>
-            {joinFacts(formatTime(now, timeZone), getTimeZoneCity(timeZone))}
+            {joinFacts(formatTime(now, timeZone), getZoneLabel(now, timeZone))}
             {EM_SPACE}
             <AppText
               variant="label"

@@ -50,10 +50,18 @@ export function ConsoleList({ event, cues, showsIncidents, toastOffset }: Props)
 
   const days = groupByDay(isCollapsed ? entries.slice(earlierCount) : entries, timeZone);
   const daySections = days.map(({ date, entries: items }, index): ListSection<Item> => {
-    const needsHeading = index > 0 || date !== toLocalDate(now, timeZone);
-    const header = needsHeading ? { title: formatLocalDate(date, "long") } : undefined;
+    const header = index > 0 ? { title: formatLocalDate(date, "long") } : undefined;
     return { key: `${date}:${index}`, header, items };
   });
+
+  /** The list's title is also the heading of its first day, unless that day is today. */
+  function getListTitle(): string {
+    const firstDate = days[0]?.date;
+    if (firstDate !== undefined && firstDate !== toLocalDate(now, timeZone)) {
+      return formatLocalDate(firstDate, "long");
+    }
+    return isCollapsed ? t("liveConsole.upNext") : t("liveConsole.allCues");
+  }
 
   const toggleAction = {
     label: isCollapsed
@@ -95,7 +103,7 @@ export function ConsoleList({ event, cues, showsIncidents, toastOffset }: Props)
             />
             {cues.length > 0 && (
               <SectionHeader
-                title={isCollapsed ? t("liveConsole.upNext") : t("liveConsole.allCues")}
+                title={getListTitle()}
                 detail={endsAt && t("liveConsole.endsAt", { time: formatTime(endsAt, timeZone) })}
                 action={earlierCount > 0 ? toggleAction : undefined}
               />

@@ -37,7 +37,7 @@ export function SupplierSheet({ event, onClose }: Props): ReactNode {
     }
     return {
       label: company,
-      hint: joinFacts(category, person, keepLeftToRight(formatPhoneNumber(phone))),
+      hint: joinFacts(category, person) || keepLeftToRight(formatPhoneNumber(phone)),
       icon: Call,
       onPress: () => callContact(supplier),
     };

@@ -164,6 +164,14 @@ describe("the Delay sheet", () => {
     expect(await readTimes()).toEqual(["Speech 20:00", "Dinner 20:10", "Band 20:40"]);
   });
 
+  test("a tap right after it closes does not reach the control beneath", async () => {
+    const { readStatuses } = await openConsole();
+    await pressControl("Delay");
+    await pressControl("+5 min");
+    await pressControl("Skip");
+    expect(await readStatuses()).toEqual(["running", "pending", "pending"]);
+  });
+
   test("brings cues forward by a custom amount", async () => {
     const { readTimes } = await openConsole();
     await pressControl("Delay");
@@ -186,7 +194,7 @@ describe("the Delay sheet", () => {
   test("offers to leave tomorrow alone", async () => {
     const { readTimes } = await openConsole({ rows: [SPEECH, ["Brunch", "2027-10-17T10:00", 60]] });
     await pressControl("Delay");
-    await pressControl("Fix its time");
+    await pressControl("Make it fixed");
     await pressControl("+15 min");
     expect(await readTimes()).toEqual(["Speech 20:15", "Brunch 10:00"]);
   });

@@ -1,5 +1,5 @@
 import More from "iconsax-react-nativejs/dist/cjs/More";
-import { useState, type ReactNode } from "react";
+import { startTransition, useOptimistic, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import ReorderableList, { useReorderableDrag } from "react-native-reorderable-list";
@@ -15,6 +15,7 @@ import { applyMove, findMoveObstacle, isCueMovable } from "../../domain/cue/cueM
 import { computeSchedule, type ScheduledCue } from "../../domain/cue/cueSchedule";
 import type { AgencyEvent } from "../../domain/event/event";
 import type { LocalDate } from "../../domain/time/zonedTime";
+import { useReorderGesture } from "../../hooks/useReorderGesture";
 import { useServices } from "../../hooks/useServices";
 import { useFormatters } from "../../i18n/LanguageProvider";
 import { FORM_MAX_WIDTH, GUTTER } from "../../theme/layout";
@@ -41,11 +42,11 @@ export function ReorderableCueList({ event, cues, onOpenMenu }: Props): ReactNod
   const { clock } = useServices();
   const commands = useCueCommands(event);
   const paddingBottom = useBottomClearance();
-  // Shown until the commit ends, so that a dropped row does not jump back meanwhile.
-  const [unsavedCues, setUnsavedCues] = useState<readonly Cue[]>();
-  const shownCues = unsavedCues ?? cues;
+  const panGesture = useReorderGesture();
+  // ReorderableList needs the new order as soon as a cue is dropped, before the write completes.
+  const [shownCues, showCues] = useOptimistic(cues);
 
-  async function requestMove(fromIndex: number, toIndex: number): Promise<void> {
+  function requestMove(fromIndex: number, toIndex: number): void {
     const cue = shownCues[fromIndex];
     const obstacle = findMoveObstacle(shownCues, fromIndex, toIndex);
     if (cue === undefined || obstacle === "outOfRange") return;
@@ -53,9 +54,10 @@ export function ReorderableCueList({ event, cues, onOpenMenu }: Props): ReactNod
       showToast({ tone: "info", message: t(`cues.moveObstacle.${obstacle}`) });
       return;
     }
-    setUnsavedCues(applyMove(shownCues, fromIndex, toIndex, clock.getNow()));
-    await commands.moveCue(cue, toIndex);
-    setUnsavedCues(undefined);
+    startTransition(async () => {
+      showCues(applyMove(shownCues, fromIndex, toIndex, clock.getNow()));
+      await commands.moveCue(cue, toIndex);
+    });
   }
 
   return (
@@ -63,6 +65,7 @@ export function ReorderableCueList({ event, cues, onOpenMenu }: Props): ReactNod
       data={listItems(shownCues, event.timeZone)}
       keyExtractor={({ entry }) => entry.cue.id}
       onReorder={({ from, to }) => requestMove(from, to)}
+      panGesture={panGesture}
       renderItem={({ item, index }) => (
         <DraggableCue
           {...item}
@@ -71,8 +74,8 @@ export function ReorderableCueList({ event, cues, onOpenMenu }: Props): ReactNod
           onOpenMenu={() => onOpenMenu(item.entry.cue)}
         />
       )}
-      ListFooterComponent={
-        <AppText variant="secondary" isCentered style={styles.hint}>
+      ListHeaderComponent={
+        <AppText variant="secondary" style={styles.hint}>
           {t("cues.reorderHint")}
         </AppText>
       }
@@ -146,5 +149,5 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     paddingHorizontal: GUTTER,
   },
-  hint: { paddingTop: 14 },
+  hint: { paddingHorizontal: 4, paddingTop: 4 },
 });

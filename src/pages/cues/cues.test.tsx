@@ -116,7 +116,7 @@ describe("the cue editor", () => {
   test("offers to fix a cue after a long gap", async () => {
     await openCues("CueEditor");
     await setDateTime("Starts", "2027-10-18");
-    await pressControl("Fix its time");
+    await pressControl("Make it fixed");
     expect(getControl("Fixed time", "switch")).toBeChecked();
   });
 

@@ -16,7 +16,6 @@ import { RowGroup } from "../../components/list/RowGroup";
 import { Section } from "../../components/list/Section";
 import { ScreenFooter } from "../../components/screen/ScreenFooter";
 import { ScrollBody } from "../../components/screen/ScrollBody";
-import { useFormatters } from "../../i18n/LanguageProvider";
 import { useWorkspace } from "../../redux/hooks";
 import { selectUnresolvedIncidentCount } from "../../redux/selectors/cueSelectors";
 import type { EventTabProps } from "../../routes/routeParams";
@@ -92,7 +91,7 @@ function GuestsRow({ event }: EventTabProps): ReactNode {
       icon={People}
       tone="success"
       title={t("cues.dayJ.guests")}
-      subtitle={useFormatters().joinFacts(counter, walkIns)}
+      subtitle={[counter, walkIns].filter(Boolean).join(" ")}
       onPress={() => navigation.navigate("CheckIn", { eventId: event.id })}
     />
   );
