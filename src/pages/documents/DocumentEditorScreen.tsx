@@ -45,18 +45,18 @@ function DocumentEditor({ event, document }: Props): ReactNode {
       submitLabel={t("documents.editor.save")}
     >
       {isStorageLow && <LowStorageBanner />}
-      <FormSection>
-        {document ? (
-          <FilePreview
-            file={{
-              uri: fileSystem.getAttachmentUri(document.localPath),
-              name: toSafeFileName(title, getExtension(document.localPath)),
-              mimeType: document.mime,
-              sizeBytes: document.sizeBytes,
-            }}
-            category={form.category}
-          />
-        ) : (
+      {document ? (
+        <FilePreview
+          file={{
+            uri: fileSystem.getAttachmentUri(document.localPath),
+            name: toSafeFileName(title, getExtension(document.localPath)),
+            mimeType: document.mime,
+            sizeBytes: document.sizeBytes,
+          }}
+          category={form.category}
+        />
+      ) : (
+        <FormSection>
           <Field
             label={t("documents.editor.file")}
             error={form.fileError}
@@ -67,8 +67,8 @@ function DocumentEditor({ event, document }: Props): ReactNode {
             {file && <FilePreview file={file} category={form.category} />}
             <FileSourceTiles onPick={form.selectFile} />
           </Field>
-        )}
-      </FormSection>
+        </FormSection>
+      )}
       <FormSection>
         <TextField
           {...form.getFieldProps("title")}

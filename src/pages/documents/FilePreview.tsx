@@ -49,6 +49,7 @@ const useStyles = defineStyles((palette) => ({
     borderColor: palette.divider,
     borderRadius: CARD_RADIUS,
     overflow: "hidden",
+    backgroundColor: palette.surface,
   },
   picture: { height: 150, backgroundColor: palette.field },
 }));

@@ -42,7 +42,7 @@ type Props = { events: readonly AgencyEvent[]; initialEventId: string | undefine
 
 export function ExportForm({ events, initialEventId }: Props): ReactNode {
   const { t } = useTranslation();
-  const { language, joinFacts, keepLeftToRight } = useFormatters();
+  const { language, keepLeftToRight } = useFormatters();
   const { localization } = useServices();
   const store = useAppStore();
   const shareFiles = useShareFiles();
@@ -135,7 +135,7 @@ export function ExportForm({ events, initialEventId }: Props): ReactNode {
           <Banner
             icon={InfoCircle}
             tone="accent"
-            message={t("csvExport.mixedCurrencies", { currencies: joinFacts(...currencies) })}
+            message={t("csvExport.mixedCurrencies", { currencies: currencies.join(", ") })}
           />
         )}
       </ScrollBody>
