@@ -57,22 +57,25 @@ export function createFileSystem(): FileSystem {
 
     createFile: (directoryUri, fileName, mimeType) =>
       new Directory(directoryUri).createFile(fileName, mimeType).uri,
-    openReader(uri) {
-      const handle = new File(uri).open(FileMode.ReadOnly);
-      return {
-        read(offset, byteCount) {
+    // No handle outlives a call: on Android, garbage collection closes that of a content:// URI.
+    openReader: (uri) => ({
+      read(offset, byteCount) {
+        const handle = new File(uri).open(FileMode.ReadOnly);
+        try {
           handle.offset = offset;
           return handle.readBytes(byteCount);
-        },
-        close: () => handle.close(),
-      };
-    },
+        } finally {
+          handle.close();
+        }
+      },
+      close: () => undefined,
+    }),
     openWriter(uri) {
       const file = new File(uri);
       // A file from createFile exists already, and Android cannot create a content:// URI.
-      if (!file.exists) file.create({ intermediates: true });
-      const handle = file.open(FileMode.Truncate);
-      return { write: (bytes) => handle.writeBytes(bytes), close: () => handle.close() };
+      if (file.exists) file.open(FileMode.Truncate).close();
+      else file.create({ intermediates: true });
+      return { write: (bytes) => file.write(bytes, { append: true }), close: () => undefined };
     },
   };
 }

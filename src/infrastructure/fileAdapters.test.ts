@@ -44,7 +44,11 @@ jest.mock("expo-file-system", () => {
     create = (options) => mockCalls.push(["create", this.uri, options]);
     delete = () => mockCalls.push(["delete", this.uri]);
     copy = async (destination) => mockCalls.push(["copy", this.uri, destination.uri]);
-    open = (mode) => mockCalls.push(["open", this.uri, mode]);
+    write = (_, options) => mockCalls.push(["write", this.uri, options]);
+    open(mode) {
+      mockCalls.push(["open", this.uri, mode]);
+      return { close: () => mockCalls.push(["close"]) };
+    }
   }
   return {
     mockCalls,
@@ -76,9 +80,13 @@ describe("the file system", () => {
     ]);
   });
 
-  test("opens an existing file for writing in a mode that content URIs support", () => {
-    createFileSystem().openWriter("content://backup.zip");
-    expect(mockCalls).toEqual([["open", "content://backup.zip", "wt"]]);
+  test("writes to a content URI without holding a handle", () => {
+    createFileSystem().openWriter("content://backup.zip").write(new Uint8Array(1));
+    expect(mockCalls).toEqual([
+      ["open", "content://backup.zip", "wt"],
+      ["close"],
+      ["write", "content://backup.zip", { append: true }],
+    ]);
   });
 
   test("clears its own cache and the copies that the Expo modules leave", async () => {

@@ -241,7 +241,7 @@ export const common = {
     dateOf: "{{label}}，日期",
     timeOf: "{{label}}，时间",
     progress: "{{done, number}}/{{total, number}}",
-    zoneTime: "{{city}} 时间",
+    zoneTime: "{{city}}时间",
     minutes: "{{minutes, number}} 分钟",
     hours: "{{hours, number}} 小时",
     hoursMinutes: "{{hours, number}} 小时 {{minutes, number}} 分钟",
