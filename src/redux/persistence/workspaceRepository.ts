@@ -3,7 +3,7 @@ import { memoizeByReference } from "../../domain/memoizeByReference";
 import type { KeyValueStorage } from "../../domain/ports/storage";
 import type { Settings } from "../../domain/settings/settings";
 import { ENTITY_TYPES, type Entity, type EntityType } from "../../domain/workspace/entities";
-import { freezeChunk, type Chunk } from "../workspace/chunks";
+import { freezeChunk, takeChunkJson, type Chunk } from "../workspace/chunks";
 import { subtractChunks } from "../workspace/diffWorkspaces";
 import {
   createWorkspace,
@@ -111,7 +111,7 @@ export function createWorkspaceRepository(
     const entries = ENTITY_TYPES.flatMap((type) =>
       subtractChunks<Entity>(workspace.tables[type], storedWorkspace.tables[type]).map((chunk) => {
         if (!idByChunk.has(chunk)) idByChunk.set(chunk, nextChunkId++);
-        return [getChunkKey(type, getChunkId(chunk)), JSON.stringify(chunk)] as const;
+        return [getChunkKey(type, getChunkId(chunk)), takeChunkJson(chunk)] as const;
       }),
     );
     const keys = entries.map(([key]) => key);

@@ -11,7 +11,12 @@ import {
   type RecordsByType,
   type WorkspaceData,
 } from "../../domain/workspace/entities";
-import { removeFromPartition, upsertIntoPartition, type Partition } from "./chunks";
+import {
+  findInPartition,
+  removeFromPartition,
+  upsertIntoPartition,
+  type Partition,
+} from "./chunks";
 
 /** Partitions by event id, and under NO_EVENT_KEY for records that belong to no event. */
 export type Table<Item extends Entity = Entity> = Record<string, Partition<Item>>;
@@ -85,7 +90,7 @@ export function findRecord<Type extends EntityType>(
 ): Entities[Type] | undefined {
   if (id === undefined) return undefined;
   if (eventId === undefined) return getRecordsById(workspace, type).get(id);
-  return getRecords(workspace, type, eventId).find((record) => record.id === id);
+  return findInPartition(getPartition(workspace, type, eventId), id);
 }
 
 function setPartition(draft: Workspace, type: EntityType, key: string, partition: Partition): void {
