@@ -31,7 +31,7 @@ export const dashboard = {
     tasksDue_many: "{{count, number}} de tâches à faire",
     tasksDue_other: "{{count, number}} tâches à faire",
     reminders: "Rappels",
-    nextEvent: "Prochain événement",
+    nextEvent: "Prochain",
     variance: "Écart",
     currentCue: "En ce moment",
     nextCue: "À suivre",

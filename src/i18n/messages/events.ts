@@ -161,7 +161,7 @@ export const events = {
     new: "Nouvel événement",
     edit: "Modifier l’événement",
     taskProgress: "Tâches terminées",
-    noTasks: "Aucune tâche",
+    noTasks: "Sans tâche",
     guests: "Invités",
     openConsole: "Ouvrir la console Jour J",
     inDays_one: "dans {{count, number}} jour",

@@ -66,13 +66,13 @@ function RunningEventCard({ event }: { event: AgencyEvent }): ReactNode {
       spokenSummary={joinFacts(t("events.status.live"), detail)}
       summary={
         <View style={styles.summary}>
-          <View style={styles.text}>
-            <AppText variant="title" maxFontSizeMultiplier={1.5}>
+          <View style={styles.titleLine}>
+            <AppText variant="title" maxFontSizeMultiplier={1.5} style={styles.title}>
               {event.name}
             </AppText>
-            {detail !== undefined && <AppText variant="secondary">{detail}</AppText>}
+            <EventStatusBadge status="live" />
           </View>
-          <EventStatusBadge status="live" />
+          {detail !== undefined && <AppText variant="secondary">{detail}</AppText>}
         </View>
       }
       stats={[
@@ -88,6 +88,7 @@ function RunningEventCard({ event }: { event: AgencyEvent }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: "row", alignItems: "flex-start", gap: 10 },
-  text: { flex: 1, gap: 2 },
+  summary: { gap: 2 },
+  titleLine: { flexDirection: "row", alignItems: "flex-start", gap: 10 },
+  title: { flex: 1 },
 });

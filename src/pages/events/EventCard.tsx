@@ -26,7 +26,7 @@ type Props = {
   isSelected?: boolean;
   /** Offered to a screen reader as accessibility actions. */
   actions?: readonly MenuItem[];
-  onPress: () => void;
+  onPress: (() => void) | undefined;
   /** Adds the menu button. */
   onOpenMenu?: () => void;
 };
@@ -73,7 +73,6 @@ export function EventCard({
           actions.find((action) => action.label === nativeEvent.actionName)?.onPress()
         }
         onPress={onPress}
-        onLongPress={onOpenMenu}
         style={[styles.card, isSelected && styles.selected]}
       >
         <View style={styles.line}>

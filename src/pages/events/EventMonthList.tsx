@@ -113,13 +113,15 @@ function SwipeableEventCard({ event, isSelected, onOpenEvent, onOpenMenu }: Card
   const actions = [getArchiveAction(event), getDeleteAction(event)];
   return (
     <SwipeActions itemKey={event.id} actions={actions}>
-      <EventCard
-        event={event}
-        isSelected={isSelected}
-        actions={actions}
-        onPress={() => onOpenEvent(event.id)}
-        onOpenMenu={() => onOpenMenu(event.id)}
-      />
+      {(isRevealed) => (
+        <EventCard
+          event={event}
+          isSelected={isSelected}
+          actions={actions}
+          onPress={isRevealed ? undefined : () => onOpenEvent(event.id)}
+          onOpenMenu={() => onOpenMenu(event.id)}
+        />
+      )}
     </SwipeActions>
   );
 }

@@ -15,7 +15,8 @@ type Props = {
   /** A change closes the actions, because a list recycles this component for another item. */
   itemKey: string;
   actions: readonly MenuItem[];
-  children: ReactNode;
+  /** While `isRevealed`, a tap closes the actions and the child must ignore it. */
+  children: (isRevealed: boolean) => ReactNode;
 };
 
 /** Reveals `actions` at the end side of its child. */
@@ -72,15 +73,13 @@ export function SwipeActions({ itemKey, actions, children }: Props): ReactNode {
       onSwipeableClose={() => setRevealedKey(undefined)}
       containerStyle={styles.container}
     >
-      <View style={isRevealed && styles.inert}>{children}</View>
+      {children(isRevealed)}
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
   container: { borderRadius: CARD_RADIUS },
-  // A tap on the displaced child only closes the actions.
-  inert: { pointerEvents: "none" },
   actions: { flexDirection: "row" },
   action: {
     width: ACTION_WIDTH,
