@@ -1,4 +1,4 @@
-import RotateLeft from "iconsax-react-nativejs/dist/cjs/RotateLeft";
+import DocumentUpload from "iconsax-react-nativejs/dist/cjs/DocumentUpload";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, type ButtonVariant } from "../../components/Button";
@@ -39,7 +39,7 @@ export function RestoreButton({ variant = "surface" }: { variant?: ButtonVariant
     <>
       <Button
         label={t("archive.restore.action")}
-        icon={RotateLeft}
+        icon={DocumentUpload}
         variant={variant}
         isLoading={isRunning}
         onPress={startRestore}

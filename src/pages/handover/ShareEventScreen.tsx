@@ -1,13 +1,18 @@
 import ExportCurve from "iconsax-react-nativejs/dist/cjs/ExportCurve";
 import Lock1 from "iconsax-react-nativejs/dist/cjs/Lock1";
+import Mobile from "iconsax-react-nativejs/dist/cjs/Mobile";
+import UserTick from "iconsax-react-nativejs/dist/cjs/UserTick";
 import sumBy from "lodash/sumBy";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
 import { FormSection } from "../../components/form/FormSection";
 import { SwitchField } from "../../components/form/SwitchField";
+import { IconTile } from "../../components/IconTile";
 import { Screen } from "../../components/screen/Screen";
 import { ScreenFooter } from "../../components/screen/ScreenFooter";
 import { ScreenHeader } from "../../components/screen/ScreenHeader";
@@ -66,7 +71,10 @@ export function ShareEventScreen({ navigation, route }: StackScreenProps<"ShareE
           value={kind}
           onChange={setKind}
         />
-        <AppText tone="neutral">{t(`archive.share.${kind}.hint`)}</AppText>
+        <Card style={styles.purpose}>
+          <IconTile icon={kind === "event" ? Mobile : UserTick} size={46} />
+          <AppText style={styles.purposeText}>{t(`archive.share.${kind}.hint`)}</AppText>
+        </Card>
         {kind === "event" && (
           <FormSection title={t("archive.share.optional")}>
             <SwitchField
@@ -101,3 +109,8 @@ export function ShareEventScreen({ navigation, route }: StackScreenProps<"ShareE
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  purpose: { flexDirection: "row", alignItems: "center", gap: 12 },
+  purposeText: { flex: 1 },
+});
