@@ -27,6 +27,7 @@ export const events = {
     inDays_other: "in {{count, number}} days",
     daysAgo_one: "yesterday",
     daysAgo_other: "{{count, number}} days ago",
+    dayRange: "{{firstDay}} – {{lastDay}} {{month}} {{year}}",
     dayOfEvent: "day {{day, number}} of {{total, number}}",
     overview: {
       budgetForecast: "Budget forecast",
@@ -170,6 +171,7 @@ export const events = {
     daysAgo_one: "hier",
     daysAgo_many: "il y a {{count, number}} de jours",
     daysAgo_other: "il y a {{count, number}} jours",
+    dayRange: "{{firstDay}} – {{lastDay}} {{month}} {{year}}",
     dayOfEvent: "jour {{day, number}} sur {{total, number}}",
     overview: {
       budgetForecast: "Budget estimé",
@@ -325,6 +327,7 @@ export const events = {
     daysAgo_few: "قبل {{count, number}} أيام",
     daysAgo_many: "قبل {{count, number}} يومًا",
     daysAgo_other: "قبل {{count, number}} يوم",
+    dayRange: "{{firstDay}} – {{lastDay}} {{month}} {{year}}",
     dayOfEvent: "اليوم {{day, number}} من {{total, number}}",
     overview: {
       budgetForecast: "الميزانية المتوقعة",
@@ -471,6 +474,7 @@ export const events = {
     openConsole: "打开活动日控制台",
     inDays_other: "{{count, number}} 天后",
     daysAgo_other: "{{count, number}} 天前",
+    dayRange: "{{year}}年{{month}}{{firstDay}}–{{lastDay}}日",
     dayOfEvent: "第 {{day, number}} 天，共 {{total, number}} 天",
     overview: {
       budgetForecast: "预计支出",

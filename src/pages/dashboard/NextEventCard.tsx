@@ -12,7 +12,6 @@ import { selectBudgetTotals } from "../../redux/selectors/budgetSelectors";
 import { EventSummary } from "../events/EventSummary";
 import { formatRelativeDay } from "../events/formatRelativeDay";
 import { useGuestCount } from "../events/useGuestCount";
-import { formatOffset } from "../tasks/formatOffset";
 import { FeaturedEventCard } from "./FeaturedEventCard";
 
 /** An upcoming event with its task ring and checklist summary, and the console on its day. */
@@ -28,8 +27,8 @@ export function NextEventCard({ event, now }: { event: AgencyEvent; now: Instant
   const daysUntilStart = countDaysUntilStart(event, now);
   const isEventDay = daysUntilStart <= 0;
   const badgeLabel = isEventDay
-    ? joinFacts(formatOffset(0, t), formatRelativeDay(event, now, t))
-    : joinFacts(t("dashboard.nextEvent"), formatOffset(-daysUntilStart, t));
+    ? joinFacts(t("events.tabs.DayJ"), formatRelativeDay(event, now, t))
+    : joinFacts(t("dashboard.nextEvent"), t("dashboard.countdown", { count: daysUntilStart }));
   const schedule = joinFacts(formatDateTime(startAt, timeZone), getZoneLabel(startAt, timeZone));
 
   return (

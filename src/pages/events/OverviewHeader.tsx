@@ -1,4 +1,5 @@
 import { useNavigation, type NavigationProp } from "@react-navigation/native";
+import type { TFunction } from "i18next";
 import type { Icon } from "iconsax-react-nativejs";
 import People from "iconsax-react-nativejs/dist/cjs/People";
 import Wallet2 from "iconsax-react-nativejs/dist/cjs/Wallet2";
@@ -26,17 +27,24 @@ import { useGuestCount } from "./useGuestCount";
 
 type OverviewNavigation = NavigationProp<RootStackParams & Record<EventTabName, undefined>>;
 
-/** "16 Oct 2027", "16 – 18 Nov 2027" or "30 Nov – 2 Dec 2027". */
-function formatEventDates(event: AgencyEvent, { language, formatLocalDate }: Formatters): string {
+/** "16 Oct 2027", "16 – 18 Nov 2027" or "30 Nov – 2 Dec". */
+function formatEventDates(
+  event: AgencyEvent,
+  { formatLocalDate, localizeDigits }: Formatters,
+  t: TFunction,
+): string {
   const firstDate = toLocalDate(event.startAt, event.timeZone);
   const lastDate = getLastEventDate(event);
   if (firstDate === lastDate) return formatLocalDate(firstDate, "dayMonthYear");
-  // Chinese writes the year and month first.
-  if (language === "zh-Hans") {
-    return `${formatLocalDate(firstDate, "dayMonthYear")} – ${formatLocalDate(lastDate, "dayMonth")}`;
+  if (firstDate.slice(0, 7) !== lastDate.slice(0, 7)) {
+    return `${formatLocalDate(firstDate, "dayMonth")} – ${formatLocalDate(lastDate, "dayMonth")}`;
   }
-  const firstStyle = firstDate.slice(0, 7) === lastDate.slice(0, 7) ? "day" : "dayMonth";
-  return `${formatLocalDate(firstDate, firstStyle)} – ${formatLocalDate(lastDate, "dayMonthYear")}`;
+  return t("events.dayRange", {
+    firstDay: formatLocalDate(firstDate, "day"),
+    lastDay: formatLocalDate(lastDate, "day"),
+    month: formatLocalDate(firstDate, "monthShort"),
+    year: localizeDigits(firstDate.slice(0, 4)),
+  });
 }
 
 /** The cards above the contacts of the Overview tab. */
@@ -57,7 +65,7 @@ export function OverviewHeader({ event }: { event: AgencyEvent }): ReactNode {
         <EventSummary
           event={event}
           badge={<EventStatusBadge status={event.status} />}
-          title={formatEventDates(event, formatters)}
+          title={formatEventDates(event, formatters, t)}
           schedule={joinFacts(
             `${formatTime(startAt, timeZone)} – ${formatTime(endAt, timeZone)}`,
             getZoneLabel(startAt, timeZone),

@@ -151,6 +151,11 @@ describe("Event detail", () => {
     expect(screen.getByText("19:00 – 02:00 · Paris time")).toBeOnTheScreen();
   });
 
+  test("shows the dates of a three-day event as a range", async () => {
+    await renderDetail({ events: [buildEvent({ endAt: "2027-10-18T15:00:00.000Z" })] });
+    expect(screen.getByText("16 – 18 Oct 2027")).toBeOnTheScreen();
+  });
+
   test("opens on the tab that its route names", async () => {
     await renderDetail({}, { tab: "Tasks" });
     expect(getControl("Tasks", "tab")).toBeSelected();
