@@ -16,7 +16,7 @@ async function scanTicket(driver: PreviewDriver, code: string): Promise<void> {
 
 async function openGuestDetails(driver: PreviewDriver, ticketCode: string): Promise<void> {
   await searchGuests(driver, ticketCode);
-  await driver.findControl(driver.t("guests.walkIn.addNamed", { name: ticketCode })).waitFor();
+  await driver.findControl(new RegExp(`^${driver.t("guests.status.all")} .$`), "radio").waitFor();
   await driver.pressControl(driver.t("common.moreFor", { name: "" }).trim());
 }
 
@@ -76,7 +76,7 @@ export const scenarios: Scenario[] = [
       await scanTicket(driver, "00001");
     },
   },
-  { name: "guests-details-arrived", arrange: (driver) => openGuestDetails(driver, "00001") },
+  { name: "guests-details-arrived", arrange: (driver) => openGuestDetails(driver, "00002") },
   { name: "guests-details-expected", arrange: (driver) => openGuestDetails(driver, "00600") },
   createTapScenario("guests-walk-in", ({ t }) => t("guests.walkIn.add")),
   createTapScenario("guests-groups", ({ t }) => t("guests.editor.group")),

@@ -1,19 +1,25 @@
 import partition from "lodash/partition";
 import { compareNames } from "../text/compareNames";
-import { buildSearchKey } from "../text/search";
+import { normalizeSearchText } from "../text/search";
 import type { RecordChange } from "../workspace/revertRecord";
 import type { Guest } from "./guest";
 
 const SEARCHED_FIELDS = ["name", "group", "company", "email", "ticketCode"] as const;
+const FIELD_SEPARATOR = "\n";
 
 // Each insertion or removal shifts the whole index, so a large batch is faster to sort again.
 const MAX_SPLICE_COUNT = 50;
 
+/** The normalized SEARCHED_FIELDS, of which the first nameLength characters are the name. */
+type SearchKey = { text: string; nameLength: number };
+
 /** searchKey is computed on first use, so that showing the list does not wait for it. */
-export type GuestEntry = { readonly guest: Guest; searchKey: string | undefined };
+export type GuestEntry = { readonly guest: Guest; searchKey: SearchKey | undefined };
+
+export type GuestEntries = readonly GuestEntry[];
 
 /** Entries sorted by name, and then by id. */
-export type GuestIndex = readonly GuestEntry[];
+export type GuestIndex = GuestEntries;
 
 export type GuestChange = RecordChange<Guest>;
 
@@ -25,8 +31,12 @@ function createEntry(guest: Guest): GuestEntry {
   return { guest, searchKey: undefined };
 }
 
-export function getSearchKey(entry: GuestEntry): string {
-  entry.searchKey ??= buildSearchKey(SEARCHED_FIELDS.map((field) => entry.guest[field]));
+export function getSearchKey(entry: GuestEntry): SearchKey {
+  if (entry.searchKey === undefined) {
+    const fields = SEARCHED_FIELDS.map((field) => entry.guest[field]);
+    const text = normalizeSearchText(fields.join(FIELD_SEPARATOR));
+    entry.searchKey = { text, nameLength: text.indexOf(FIELD_SEPARATOR) };
+  }
   return entry.searchKey;
 }
 
@@ -35,7 +45,7 @@ export function buildGuestIndex(guests: readonly Guest[]): GuestIndex {
 }
 
 /** Binary search: returns the position of `guest`, or the position at which to insert it. */
-export function findSortedPosition(index: GuestIndex, guest: Guest): number {
+function findSortedPosition(index: GuestIndex, guest: Guest): number {
   let low = 0;
   let high = index.length;
   while (low < high) {
@@ -74,11 +84,22 @@ export function updateGuestIndex(
   return entries;
 }
 
-export function searchGuestIndex(index: GuestIndex, terms: readonly string[]): GuestIndex {
-  // Reading searchKey directly saves a function call for each guest, which matters on Hermes.
-  return terms.reduce(
-    (entries, term) =>
-      entries.filter((entry) => (entry.searchKey ?? getSearchKey(entry)).includes(term)),
-    index,
-  );
+/** Returns the entries that match every term. Those that match by name alone come first. */
+export function searchGuestIndex(index: GuestIndex, terms: readonly string[]): GuestEntries {
+  if (terms.length === 0) return index;
+  const nameMatches: GuestEntry[] = [];
+  const otherMatches: GuestEntry[] = [];
+  // Index loops and no callbacks: this runs over every guest on each keystroke, in an interpreter.
+  for (let position = 0; position < index.length; position++) {
+    const entry = index[position] as GuestEntry;
+    const { text, nameLength } = entry.searchKey ?? getSearchKey(entry);
+    let matches: GuestEntry[] | undefined = nameMatches;
+    for (let termIndex = 0; matches && termIndex < terms.length; termIndex++) {
+      const offset = text.indexOf(terms[termIndex] as string);
+      if (offset === -1) matches = undefined;
+      else if (offset >= nameLength) matches = otherMatches;
+    }
+    matches?.push(entry);
+  }
+  return nameMatches.concat(otherMatches);
 }

@@ -4,6 +4,7 @@ import { buildGuestIndex } from "./guestIndex";
 import { filterGuests } from "./guestList";
 import { getInitials } from "./initials";
 import { findTicketHolders, resemblesTicketCode } from "./ticketCode";
+import { suggestWalkInName } from "./walkInName";
 
 const ARRIVED_AT = "2027-10-16T17:05:00.000Z";
 
@@ -35,6 +36,12 @@ describe("filterGuests", () => {
   test("sorts by name, ignoring case and accents", () => {
     const { rows } = filterList([{ name: "Zoé" }, { name: "élise" }, { name: "Adam" }], {});
     expect(listNames(rows)).toEqual(["Adam", "élise", "Zoé"]);
+  });
+
+  test("lists matches by name before matches by another field", () => {
+    const martins = [{ name: "Ana Roy", company: "Martin & Co" }, { name: "Zoé Martin" }];
+    const { rows } = filterList(martins, { query: "martin" });
+    expect(listNames(rows)).toEqual(["Zoé Martin", "Ana Roy"]);
   });
 
   test("keeps namesakes as separate rows", () => {
@@ -115,4 +122,12 @@ test.each([
   ["𠮷田", "𠮷"],
 ])("the initials of %s are %s", (name, expectedInitials) => {
   expect(getInitials(name)).toBe(expectedInitials);
+});
+
+test.each([
+  [" jean-luc élie ", "Jean-Luc Élie"],
+  ["Anna van Dijk", "Anna van Dijk"],
+  ["00412", ""],
+])("the query %s suggests the walk-in name %s", (query, expectedName) => {
+  expect(suggestWalkInName(query)).toBe(expectedName);
 });

@@ -1,11 +1,11 @@
-import { matchesSearchTerms, parseSearchTerms } from "../text/search";
+import { parseSearchTerms } from "../text/search";
 import type { Guest } from "./guest";
 import {
-  findSortedPosition,
-  getSearchKey,
+  buildGuestIndex,
   keepsSearchedFields,
   searchGuestIndex,
   type GuestChange,
+  type GuestEntries,
   type GuestIndex,
 } from "./guestIndex";
 
@@ -17,7 +17,7 @@ export type GuestFilter = { query: string; arrival: ArrivalFilter; group?: strin
 
 export type GuestList = {
   /** Read only each guest's id: the rest of the record is as old as the search. */
-  rows: GuestIndex;
+  rows: GuestEntries;
   /** The guests who match the query and the group, for each arrival filter. */
   counts: Record<ArrivalFilter, number>;
   /** The guests who match the query, whatever their group and arrival. */
@@ -47,7 +47,7 @@ export function filterGuests(index: GuestIndex, { query, arrival, group }: Guest
 
 function matchesQueryAndGroup(guest: Guest, { query, group }: GuestFilter): boolean {
   if (group !== undefined && guest.group !== group) return false;
-  return matchesSearchTerms(getSearchKey({ guest, searchKey: undefined }), parseSearchTerms(query));
+  return searchGuestIndex(buildGuestIndex([guest]), parseSearchTerms(query)).length > 0;
 }
 
 /**
@@ -65,8 +65,7 @@ export function updateGuestList(
     const { before, after } = change;
     if (!matchesQueryAndGroup(after, filter)) continue;
     const needsRow =
-      getArrival(after) === filter.arrival &&
-      list.rows[findSortedPosition(list.rows, after)]?.guest.id !== after.id;
+      getArrival(after) === filter.arrival && !list.rows.some(({ guest }) => guest.id === after.id);
     if (needsRow) return undefined;
     counts[getArrival(before)] -= 1;
     counts[getArrival(after)] += 1;

@@ -1,13 +1,13 @@
 import { toLatinDigits } from "../text/digits";
 import { parseSearchTerms } from "../text/search";
-import { searchGuestIndex, type GuestIndex } from "./guestIndex";
+import { searchGuestIndex, type GuestEntries, type GuestIndex } from "./guestIndex";
 
 function normalizeTicketCode(code: string): string {
   return toLatinDigits(code).trim().toLowerCase();
 }
 
 /** Matches whole codes only. Case is ignored unless a code matches exactly as it was entered. */
-export function findTicketHolders(index: GuestIndex, text: string): GuestIndex {
+export function findTicketHolders(index: GuestIndex, text: string): GuestEntries {
   const code = normalizeTicketCode(text);
   const holders = searchGuestIndex(index, parseSearchTerms(code)).filter(
     ({ guest }) => guest.ticketCode !== undefined && normalizeTicketCode(guest.ticketCode) === code,

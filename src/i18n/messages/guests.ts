@@ -88,7 +88,7 @@ export const guests = {
       label: "Arrivées de {{start}} à {{end}}, pic à {{peak}}",
       empty: "Aucune arrivée pour l’instant",
     },
-    search: "Nom ou code du billet",
+    search: "Nom ou billet",
     status: {
       all: "Tous",
       expected: "Attendus",

@@ -194,7 +194,7 @@ export const incidents = {
     pinned: "紧急事件：{{title}}",
     saved: "突发事件已保存",
     editor: {
-      new: "新突发事件",
+      new: "上报突发事件",
       edit: "突发事件",
       reportedAt: "上报于 {{time}}",
       resolvedAt: "解决于 {{time}}",

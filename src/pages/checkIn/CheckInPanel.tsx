@@ -9,6 +9,7 @@ import { SearchBox } from "../../components/form/SearchBox";
 import { IconButton } from "../../components/IconButton";
 import { Toolbar } from "../../components/screen/Toolbar";
 import type { AgencyEvent } from "../../domain/event/event";
+import { suggestWalkInName } from "../../domain/guest/walkInName";
 import { useWorkspace } from "../../redux/hooks";
 import { createGuestListSelector } from "../../redux/selectors/guestListSelectors";
 import { selectHasGuests } from "../../redux/selectors/guestSelectors";
@@ -51,7 +52,7 @@ export function CheckInPanel({ event, toastOffset, hasWalkInButton = true }: Pro
   );
   const rows = useWorkspace((workspace) => selectList(workspace).rows);
   const hasGuests = useWorkspace((workspace) => selectHasGuests(workspace, eventId));
-  const name = listFilter.query.trim();
+  const name = suggestWalkInName(listFilter.query);
 
   return (
     <View style={styles.fill}>

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import More from "iconsax-react-nativejs/dist/cjs/More";
 import UserAdd from "iconsax-react-nativejs/dist/cjs/UserAdd";
-import { useState, type ReactNode } from "react";
+import { useDeferredValue, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
@@ -27,6 +27,8 @@ const MIN_HEIGHT_FOR_CARD = 560;
 export function CheckInScreen({ route }: StackScreenProps<"CheckIn">): ReactNode {
   const event = useRecord("events", route.params.eventId);
   const toastOffset = useFloatingBarBottom();
+  // The first sort of a long list runs after the first frame, while the screen slides in.
+  const isListShown = useDeferredValue(true, false);
   useCloseWhenMissing(event === undefined);
   if (event === undefined) return null;
 
@@ -34,7 +36,9 @@ export function CheckInScreen({ route }: StackScreenProps<"CheckIn">): ReactNode
     <Screen>
       <View style={styles.column}>
         <CheckInHeader event={event} toastOffset={toastOffset} />
-        <CheckInPanel event={event} toastOffset={toastOffset} hasWalkInButton={false} />
+        {isListShown && (
+          <CheckInPanel event={event} toastOffset={toastOffset} hasWalkInButton={false} />
+        )}
       </View>
     </Screen>
   );

@@ -13,7 +13,7 @@ import { SheetRow } from "../../components/sheet/SheetRow";
 import type { AgencyEvent } from "../../domain/event/event";
 import type { Guest } from "../../domain/guest/guest";
 import { useFormatters } from "../../i18n/LanguageProvider";
-import { useGuest } from "./useGuest";
+import { useRecord } from "../../redux/hooks";
 import type { GuestActions } from "./useGuestActions";
 
 type Props = { event: AgencyEvent; guestId: string; actions: GuestActions; onClose: () => void };
@@ -22,7 +22,7 @@ export function GuestDetailsSheet({ event, guestId, actions, onClose }: Props): 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatTime, joinFacts } = useFormatters();
-  const guest = useGuest(event.id, guestId);
+  const guest = useRecord("guests", guestId, event.id);
   if (guest === undefined) return null;
 
   const { checkedInAt } = guest;

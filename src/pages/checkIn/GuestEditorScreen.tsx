@@ -14,13 +14,12 @@ import { updateGuest } from "../../redux/slices/guestsSlice";
 import type { StackScreenProps } from "../../routes/routeParams";
 import { GroupField } from "./GroupField";
 import { useAddGuest } from "./useAddGuest";
-import { useGuest } from "./useGuest";
 
 export function GuestEditorScreen({ route }: StackScreenProps<"GuestEditor">): ReactNode {
   const { t } = useTranslation();
   const { eventId, guestId } = route.params;
   const event = useRecord("events", eventId);
-  const guest = useGuest(eventId, guestId);
+  const guest = useRecord("guests", guestId, eventId);
   const closeScreen = useCloseScreen();
   const [addsAnother, setAddsAnother] = useState(false);
   const [nextForm, setNextForm] = useState({ key: 0, group: "" });

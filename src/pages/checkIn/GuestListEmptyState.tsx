@@ -10,6 +10,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
 import type { GuestFilter, GuestList } from "../../domain/guest/guestList";
+import { suggestWalkInName } from "../../domain/guest/walkInName";
 import { useWorkspace } from "../../redux/hooks";
 import type { Workspace } from "../../redux/workspace/workspace";
 
@@ -32,10 +33,11 @@ export function GuestListEmptyState({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { counts, queryMatchCount } = useWorkspace(selectList);
-  const name = filter.query.trim();
+  const hasQuery = filter.query.trim() !== "";
+  const name = suggestWalkInName(filter.query);
 
   function getFilteredTitle(): string {
-    if (name !== "" || counts.all === 0) return t("guests.empty.filteredTitle");
+    if (hasQuery || counts.all === 0) return t("guests.empty.filteredTitle");
     return t(filter.arrival === "expected" ? "guests.empty.everyoneArrived" : "guests.chart.empty");
   }
 
@@ -44,13 +46,13 @@ export function GuestListEmptyState({
       <EmptyState
         icon={Filter}
         title={getFilteredTitle()}
-        hint={t(name === "" ? "guests.empty.statusHint" : "guests.empty.filteredHint")}
+        hint={t(hasQuery ? "guests.empty.filteredHint" : "guests.empty.statusHint")}
       >
         <Button label={t("guests.empty.showAll")} onPress={onClearFilters} />
       </EmptyState>
     );
   }
-  if (name !== "") {
+  if (hasQuery) {
     return (
       <EmptyState
         icon={SearchNormal1}
@@ -59,7 +61,7 @@ export function GuestListEmptyState({
       >
         <Button
           icon={UserAdd}
-          label={t("guests.walkIn.addNamed", { name })}
+          label={name === "" ? t("guests.walkIn.add") : t("guests.walkIn.addNamed", { name })}
           onPress={onAddWalkIn}
         />
       </EmptyState>

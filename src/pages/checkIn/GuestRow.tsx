@@ -13,8 +13,8 @@ import type { AgencyEvent } from "../../domain/event/event";
 import type { Guest } from "../../domain/guest/guest";
 import { getInitials } from "../../domain/guest/initials";
 import { useFormatters } from "../../i18n/LanguageProvider";
+import { useRecord } from "../../redux/hooks";
 import { defineStyles } from "../../theme/defineStyles";
-import { useGuest } from "./useGuest";
 
 const NOTES_PREVIEW_LENGTH = 40;
 
@@ -30,7 +30,7 @@ export function GuestRow({ event, guestId, onCheckIn, onShowDetails }: Props): R
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatTime, joinFacts } = useFormatters();
-  const guest = useGuest(event.id, guestId);
+  const guest = useRecord("guests", guestId, event.id);
   if (guest === undefined) return null;
 
   const time = guest.checkedInAt && formatTime(guest.checkedInAt, event.timeZone);

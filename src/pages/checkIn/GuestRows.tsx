@@ -5,14 +5,14 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import { List } from "../../components/list/List";
 import { GroupedRow } from "../../components/list/RowGroup";
 import type { AgencyEvent } from "../../domain/event/event";
-import type { GuestEntry, GuestIndex } from "../../domain/guest/guestIndex";
+import type { GuestEntries, GuestEntry } from "../../domain/guest/guestIndex";
 import { GuestDetailsSheet } from "./GuestDetailsSheet";
 import { GuestRow } from "./GuestRow";
 import type { GuestActions } from "./useGuestActions";
 
 type Props = {
   event: AgencyEvent;
-  rows: GuestIndex;
+  rows: GuestEntries;
   actions: GuestActions;
   /** The list scrolls to its top when this value changes. */
   scrollKey: object;

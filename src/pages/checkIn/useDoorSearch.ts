@@ -3,14 +3,14 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { showToast } from "../../components/toast/showToast";
 import type { Guest } from "../../domain/guest/guest";
-import type { GuestIndex } from "../../domain/guest/guestIndex";
+import type { GuestEntries } from "../../domain/guest/guestIndex";
 import type { GuestFilter } from "../../domain/guest/guestList";
 import { findTicketHolders, resemblesTicketCode } from "../../domain/guest/ticketCode";
 import { useServices } from "../../hooks/useServices";
 import { useAppStore } from "../../redux/hooks";
 import { selectGuestIndex } from "../../redux/selectors/guestListSelectors";
 
-type SharedTicket = { code: string; holders: GuestIndex };
+type SharedTicket = { code: string; holders: GuestEntries };
 
 type DoorSearch = {
   filter: GuestFilter;

@@ -6,8 +6,8 @@ import type { Instant } from "../../domain/time/zonedTime";
 import { useCommit } from "../../hooks/useCommit";
 import { useServices } from "../../hooks/useServices";
 import { useFormatters } from "../../i18n/LanguageProvider";
-import { selectGuest } from "../../redux/selectors/guestSelectors";
 import { cancelCheckIn, checkInGuest, deleteGuest } from "../../redux/slices/guestsSlice";
+import { findRecord } from "../../redux/workspace/workspace";
 
 export type GuestActions = Record<
   "checkInGuest" | "cancelCheckIn" | "deleteGuest",
@@ -51,7 +51,7 @@ export function useGuestActions(event: AgencyEvent, toastOffset?: number): Guest
     const isNewArrival = result !== null && result.next !== result.previous;
     haptics.play(isNewArrival ? "success" : "warning");
     if (result === null || isNewArrival) return;
-    const checkedInAt = selectGuest(result.next, eventId, guest.id)?.checkedInAt;
+    const checkedInAt = findRecord(result.next, "guests", guest.id, eventId)?.checkedInAt;
     if (checkedInAt !== undefined) reportRepeatedCheckIn(guest, checkedInAt);
   }
 

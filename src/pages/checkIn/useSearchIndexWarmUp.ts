@@ -3,7 +3,7 @@ import { getSearchKey } from "../../domain/guest/guestIndex";
 import { useAppStore } from "../../redux/hooks";
 import { selectGuestIndex } from "../../redux/selectors/guestListSelectors";
 
-const BATCH_SIZE = 1_000;
+const BATCH_SIZE = 500;
 
 /** Computes the search keys between frames, so that the first keystroke does not wait for them. */
 export function useSearchIndexWarmUp(eventId: string): void {

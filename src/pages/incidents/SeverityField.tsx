@@ -1,6 +1,7 @@
+import chunk from "lodash/chunk";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppIcon } from "../../components/AppIcon";
 import { AppText } from "../../components/AppText";
 import { Field } from "../../components/form/Field";
@@ -11,14 +12,11 @@ import { useAppTheme } from "../../theme/appTheme";
 import { CARD_RADIUS } from "../../theme/layout";
 import { SEVERITY_APPEARANCE } from "./incidentAppearance";
 
-// Below this window width, divided by the font scale, the options take two lines.
-const MIN_WIDTH_FOR_ONE_LINE = 350;
+// The options wrap in pairs on a narrow screen or with large text.
+const SEVERITY_PAIRS = chunk(INCIDENT_SEVERITIES, 2);
 
 export function SeverityField({ value, onChange }: FieldProps<IncidentSeverity>): ReactNode {
   const { t } = useTranslation();
-  const { palette } = useAppTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale < MIN_WIDTH_FOR_ONE_LINE ? "40%" : "20%";
   const label = t("incidents.editor.severity");
 
   return (
@@ -27,43 +25,58 @@ export function SeverityField({ value, onChange }: FieldProps<IncidentSeverity>)
       hint={value === "critical" ? t("incidents.editor.criticalHint") : undefined}
     >
       <View role="radiogroup" aria-label={label} style={styles.options}>
-        {INCIDENT_SEVERITIES.map((severity) => {
-          const isSelected = severity === value;
-          const { icon, tone } = SEVERITY_APPEARANCE[severity];
-          const shownTone = isSelected ? tone : "neutral";
-          const { container, text } = palette.tones[shownTone];
-          return (
-            <Touchable
-              key={severity}
-              role="radio"
-              label={t(`incidents.severity.${severity}`)}
-              aria-checked={isSelected}
-              onPress={() => onChange(severity)}
-              style={[
-                styles.option,
-                {
-                  flexBasis,
-                  backgroundColor: container,
-                  borderColor: isSelected ? text : container,
-                },
-              ]}
-            >
-              <AppIcon icon={icon} tone={shownTone} isBold={isSelected} />
-              <AppText variant="label" tone={shownTone} isCentered>
-                {t(`incidents.severity.${severity}`)}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {SEVERITY_PAIRS.map((pair, index) => (
+          <View key={index} style={styles.pair}>
+            {pair.map((severity) => (
+              <SeverityOption
+                key={severity}
+                severity={severity}
+                isSelected={severity === value}
+                onPress={() => onChange(severity)}
+              />
+            ))}
+          </View>
+        ))}
       </View>
     </Field>
   );
 }
 
+type OptionProps = { severity: IncidentSeverity; isSelected: boolean; onPress: () => void };
+
+function SeverityOption({ severity, isSelected, onPress }: OptionProps): ReactNode {
+  const { t } = useTranslation();
+  const { icon, tone } = SEVERITY_APPEARANCE[severity];
+  const shownTone = isSelected ? tone : "neutral";
+  const { container, text } = useAppTheme().palette.tones[shownTone];
+  const label = t(`incidents.severity.${severity}`);
+
+  return (
+    <Touchable
+      role="radio"
+      label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[
+        styles.option,
+        { backgroundColor: container, borderColor: isSelected ? text : container },
+      ]}
+    >
+      <AppIcon icon={icon} tone={shownTone} isBold={isSelected} />
+      <AppText variant="label" tone={shownTone} maxFontSizeMultiplier={1.7}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   options: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  pair: { flexGrow: 1, flexDirection: "row", gap: 6 },
   option: {
     flexGrow: 1,
+    minWidth: 70,
+    paddingHorizontal: 4,
     paddingVertical: 8,
     borderWidth: 2,
     borderRadius: CARD_RADIUS,

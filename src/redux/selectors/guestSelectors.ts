@@ -32,27 +32,6 @@ export function selectRecentArrivals(workspace: Workspace, eventId: string): Arr
   return computePartitionBuckets(getPartition(workspace, "guests", eventId));
 }
 
-const indexChunkById = memoizeByReference((chunk: Chunk<Guest>) => {
-  const guestById = new Map<string, Guest>();
-  for (const guest of chunk) guestById.set(guest.id, guest);
-  return guestById;
-});
-
-const indexPartitionById = memoizeByReference((partition: Partition<Guest>) =>
-  partition.map(indexChunkById),
-);
-
-/** Unlike findRecord, this does not scan the guests: every visible row calls it on each commit. */
-export function selectGuest(
-  workspace: Workspace,
-  eventId: string,
-  guestId: string,
-): Guest | undefined {
-  return indexPartitionById(getPartition(workspace, "guests", eventId))
-    .find((guestById) => guestById.has(guestId))
-    ?.get(guestId);
-}
-
 export function selectIsGuestListFull(workspace: Workspace, eventId: string): boolean {
   const partition = getPartition(workspace, "guests", eventId);
   return partition.reduce((count, chunk) => count + chunk.length, 0) >= MAX_GUESTS_PER_EVENT;

@@ -1,7 +1,7 @@
 import type { PayloadAction } from "@reduxjs/toolkit";
 import type { GuestDetails } from "../../domain/guest/guest";
 import type { Instant } from "../../domain/time/zonedTime";
-import { selectGuest, selectIsGuestListFull } from "../selectors/guestSelectors";
+import { selectIsGuestListFull } from "../selectors/guestSelectors";
 import { createWorkspaceSlice } from "../workspace/createWorkspaceSlice";
 import { findRecord, putRecords, removeRecords } from "../workspace/workspace";
 
@@ -22,25 +22,25 @@ export const guestsSlice = createWorkspaceSlice("guests", {
   },
 
   updateGuest(draft, { payload: { eventId, guestId, details, now } }: PayloadAction<GuestEdit>) {
-    const guest = selectGuest(draft, eventId, guestId);
+    const guest = findRecord(draft, "guests", guestId, eventId);
     if (guest === undefined) return;
     putRecords(draft, "guests", [{ ...guest, ...details, updatedAt: now }]);
   },
 
   deleteGuest(draft, { payload: { eventId, guestId } }: PayloadAction<GuestKey>) {
-    const guest = selectGuest(draft, eventId, guestId);
+    const guest = findRecord(draft, "guests", guestId, eventId);
     if (guest !== undefined) removeRecords(draft, "guests", [guest]);
   },
 
   /** Does nothing for a guest who has already arrived. */
   checkInGuest(draft, { payload: { eventId, guestId, now } }: PayloadAction<GuestCommand>) {
-    const guest = selectGuest(draft, eventId, guestId);
+    const guest = findRecord(draft, "guests", guestId, eventId);
     if (guest === undefined || guest.checkedInAt !== undefined) return;
     putRecords(draft, "guests", [{ ...guest, checkedInAt: now, updatedAt: now }]);
   },
 
   cancelCheckIn(draft, { payload: { eventId, guestId, now } }: PayloadAction<GuestCommand>) {
-    const guest = selectGuest(draft, eventId, guestId);
+    const guest = findRecord(draft, "guests", guestId, eventId);
     if (guest?.checkedInAt === undefined) return;
     putRecords(draft, "guests", [{ ...guest, checkedInAt: undefined, updatedAt: now }]);
   },
