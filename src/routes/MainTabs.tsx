@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
-import { I18nManager } from "react-native";
 import { useIsTablet } from "../hooks/useIsTablet";
 import { RehearsalMonitor } from "./RehearsalMonitor";
 import type { MainTabParams } from "./routeParams";
@@ -14,12 +13,11 @@ const TAB_NAMES = ["Dashboard", "Events", "Contacts", "Settings"] as const;
 
 export function MainTabs(): ReactNode {
   const isTablet = useIsTablet();
-  const startSide = I18nManager.isRTL ? "right" : "left";
   return (
     <>
       <RehearsalMonitor />
       <Tabs.Navigator
-        screenOptions={{ headerShown: false, tabBarPosition: isTablet ? startSide : "bottom" }}
+        screenOptions={{ headerShown: false, tabBarPosition: isTablet ? "left" : "bottom" }}
         tabBar={(props) => (isTablet ? <SideRail {...props} /> : <FloatingTabBar {...props} />)}
       >
         {TAB_NAMES.map((name) => {
