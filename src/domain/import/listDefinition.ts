@@ -29,7 +29,13 @@ export type SkipReason =
 
 /** The row is imported, without the value or with part of it. */
 export type WarningReason =
-  "invalidEmail" | "invalidArrival" | "roundedTicketCode" | "textTruncated" | "durationMismatch";
+  | "invalidEmail"
+  | "invalidArrival"
+  | "roundedTicketCode"
+  | "textTruncated"
+  | "garbledText"
+  | "uncertainStart"
+  | "durationMismatch";
 
 /** `text` is the value at fault, or else what identifies the row. */
 export type RowIssue<Reason> = { rowNumber: number; reason: Reason; text: string };

@@ -24,9 +24,10 @@ export type RowReader<Field extends string> = {
 export type RowLog = Pick<ListResult<unknown>, "skippedRows" | "optionalRows" | "warnings">;
 
 const MAX_ISSUE_TEXT_LENGTH = 80;
+const REPLACEMENT_CHARACTER = "\ufffd";
 
 // A CSV export writes an apostrophe before text that a spreadsheet would run as a formula.
-const FORMULA_GUARD = /^'(?=[=+\-@\t\r\n])/;
+const FORMULA_GUARD = /^'(?='*[=+\-@\t\r\n])/;
 const PLACEHOLDER = /^(?:[-–—]+|#?n\/a)$/i;
 
 export function isPlaceholder(cell: Cell): boolean {
@@ -70,7 +71,8 @@ function createRowReader<Field extends string>(
     log.warnings.push(createIssue(reason, text));
   }
 
-  function limitLength(text: string, maxLength: number): string {
+  function checkText(text: string, maxLength: number): string {
+    if (text.includes(REPLACEMENT_CHARACTER)) addWarning("garbledText", text);
     if (text.length <= maxLength) return text;
     addWarning("textTruncated", text);
     return truncateText(text, maxLength);
@@ -84,9 +86,9 @@ function createRowReader<Field extends string>(
     rowNumber,
     getCell,
     getText,
-    readName: (field) => limitLength(getText(field), MAX_NAME_LENGTH) || undefined,
-    readNotes: (field) => limitLength(String(getCell(field)), MAX_NOTES_LENGTH) || undefined,
-    truncateName: (text) => limitLength(text, MAX_NAME_LENGTH),
+    readName: (field) => checkText(getText(field), MAX_NAME_LENGTH) || undefined,
+    readNotes: (field) => checkText(String(getCell(field)), MAX_NOTES_LENGTH) || undefined,
+    truncateName: (text) => checkText(text, MAX_NAME_LENGTH),
     addWarning,
     skipRow,
     skipUnlessIncluded(reason, text) {

@@ -13,6 +13,7 @@ const SAMPLE_ROW_COUNT = 50;
 
 // One known word is weak evidence of a header, so it counts only near the top.
 const SINGLE_FIELD_SEARCH_ROW_COUNT = 6;
+const NAME_HEADER = /name|nom|اسم|名/i;
 
 export function countHeaderFields(list: ListDefinition, cells: readonly Cell[]): number {
   const hasEmail = cells.some((cell) => /\w@\w/.test(String(cell)));
@@ -33,6 +34,18 @@ function resemblesData(sheet: Sheet, rowIndex: number): boolean {
   );
 }
 
+/** The rows above a header are ignored, so "Guest" in the middle of a list of names is not one. */
+function isTopOfTable({ rows }: Sheet, rowIndex: number): boolean {
+  const row = rows[rowIndex];
+  const previousRow = rows[rowIndex - 1];
+  if (row === undefined || previousRow === undefined) return true;
+  return (
+    row.rowNumber > previousRow.rowNumber + 1 ||
+    row.cells.filter(String).length > previousRow.cells.filter(String).length ||
+    NAME_HEADER.test(row.cells.join(""))
+  );
+}
+
 function findHeaderRowIndex(list: ListDefinition, sheet: Sheet): number {
   const candidates = sheet.rows
     .slice(0, HEADER_SEARCH_ROW_COUNT)
@@ -41,7 +54,8 @@ function findHeaderRowIndex(list: ListDefinition, sheet: Sheet): number {
   if (bestCandidate && bestCandidate.fieldCount > 1) return bestCandidate.rowIndex;
   const singleFieldCandidate = findLast(
     candidates.slice(0, SINGLE_FIELD_SEARCH_ROW_COUNT),
-    ({ rowIndex, fieldCount }) => fieldCount === 1 && !resemblesData(sheet, rowIndex),
+    ({ rowIndex, fieldCount }) =>
+      fieldCount === 1 && isTopOfTable(sheet, rowIndex) && !resemblesData(sheet, rowIndex),
   );
   return singleFieldCandidate?.rowIndex ?? NO_HEADER;
 }

@@ -6,7 +6,7 @@ export const imports = {
       title: "Import guests",
       tab: "Guests",
       fileHint:
-        "Your own list, or an export from Eventbrite, Luma, pretix, Google Forms or Outlook. Check-ins are kept.",
+        "Your own list, or an export from Eventbrite, Luma, pretix, Google Forms or Outlook. Importing an updated list keeps every check-in.",
       pasteHint: "One name on each line, or rows copied from a spreadsheet.",
       placeholder: "Amira Haddad\nTom Okafor",
       submit_one: "Import {{count, number}} guest",
@@ -151,6 +151,8 @@ export const imports = {
       invalidArrival: "Not a date and time, so no check-in is added",
       roundedTicketCode: "The spreadsheet rounded this ticket code, so it is left out",
       textTruncated: "Too long, so it is shortened",
+      garbledText: "Some letters could not be read. Save the file as CSV UTF-8 to keep them",
+      uncertainStart: "Check its start: the row above has no known end",
       durationMismatch: "The duration disagrees with the end, so the end is used",
     },
     questions: {
@@ -348,6 +350,9 @@ export const imports = {
       invalidArrival: "Ni date ni heure : aucun pointage n’est ajouté",
       roundedTicketCode: "Le tableur a arrondi ce code de billet, il est laissé de côté",
       textTruncated: "Texte trop long, raccourci",
+      garbledText:
+        "Des lettres sont illisibles. Enregistrez le fichier en CSV UTF-8 pour les garder",
+      uncertainStart: "Vérifiez son début : la fin de la ligne précédente est inconnue",
       durationMismatch: "La durée contredit la fin : la fin est retenue",
     },
     questions: {
@@ -553,6 +558,8 @@ export const imports = {
       invalidArrival: "ليس تاريخًا ووقتًا، لذا لن يُسجَّل الوصول",
       roundedTicketCode: "قرّب جدول البيانات رمز التذكرة، لذا لن يُحفظ",
       textTruncated: "النص طويل جدًا، لذا اختُصر",
+      garbledText: "تعذّرت قراءة بعض الحروف. احفظ الملف بصيغة CSV UTF-8 للحفاظ عليها",
+      uncertainStart: "راجع وقت بدئها: نهاية الصف السابق غير معروفة",
       durationMismatch: "المدة لا توافق وقت الانتهاء، لذا اعتُمد وقت الانتهاء",
     },
     questions: {
@@ -745,6 +752,8 @@ export const imports = {
       invalidArrival: "不是有效的日期和时间，不会记为签到",
       roundedTicketCode: "票号已被表格软件取整，已略过",
       textTruncated: "文字过长，已截短",
+      garbledText: "部分文字无法识别。请将文件另存为 CSV UTF-8",
+      uncertainStart: "请核对开始时间：上一行的结束时间未知",
       durationMismatch: "时长与结束时间不符，以结束时间为准",
     },
     questions: {

@@ -78,9 +78,22 @@ function parseAmountCell(
   return cell < 0 && magnitude > 0 ? -magnitude : magnitude;
 }
 
+/** A row with a category and no label subtotals that category when labelled rows of it follow. */
+function findSubtotalRowNumbers({ rows, mapping }: BudgetInput): Set<number> {
+  const { label: labelIndex, category: categoryIndex } = mapping;
+  if (labelIndex === undefined || categoryIndex === undefined) return new Set();
+  const subtotalRows = rows.filter(({ cells }, rowIndex) => {
+    const nextCells = rows[rowIndex + 1]?.cells ?? [];
+    const isSameCategory = ["", cells[categoryIndex]].includes(nextCells[categoryIndex]);
+    return !cells[labelIndex] && isSameCategory && !!nextCells[labelIndex];
+  });
+  return new Set(subtotalRows.map(({ rowNumber }) => rowNumber));
+}
+
 async function readBudgetRows(input: BudgetInput): Promise<ListResult<BudgetValues>> {
   const { language, questions } = resolveAmountLanguage(input);
   const hasCategoryColumn = input.mapping.category !== undefined;
+  const subtotalRowNumbers = findSubtotalRowNumbers(input);
   const entries: ImportEntry<BudgetValues>[] = [];
   let category = input.defaultCategory;
 
@@ -104,6 +117,9 @@ async function readBudgetRows(input: BudgetInput): Promise<ListResult<BudgetValu
       category = row.truncateName(label);
       return;
     }
+    const isSubtotal = hasAmount && !isTotal && subtotalRowNumbers.has(row.rowNumber);
+    if (isSubtotal && row.skipUnlessIncluded("total", label)) return;
+
     const values = {
       category,
       label: row.truncateName(label),

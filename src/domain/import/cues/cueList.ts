@@ -58,11 +58,15 @@ async function readTimedRows(
 ): Promise<{ timedRows: TimedRow[]; log: RowLog }> {
   const timedRows: TimedRow[] = [];
   let carriedDate: LocalDate | undefined;
+  let isPreviousEndKnown = true;
   const log = await visitRows(input, (row) => {
     const title = row.getText("title");
     if (isBareTotalLabel(title)) return row.skipRow("total");
     const times = readCueTimes(row, options);
-    if (times === null) return;
+    if (times === null) {
+      isPreviousEndKnown = false;
+      return;
+    }
     if (!times.start && !times.end && times.durationMin === undefined) {
       // A heading such as "Saturday 16 October" dates the rows below it.
       const headingDate = times.date ?? parseDate(title, options.date)?.date;
@@ -70,7 +74,10 @@ async function readTimedRows(
       return row.skipRow("missingTime");
     }
     carriedDate = times.date ?? carriedDate;
+    const isStartKnown = times.start !== undefined || isPreviousEndKnown;
+    isPreviousEndKnown = title !== "" && (times.end ?? times.durationMin) !== undefined;
     if (title === "") return row.skipRow("missingTitle");
+    if (!isStartKnown) row.addWarning("uncertainStart", title);
     timedRows.push({ row, times: { ...times, date: carriedDate } });
   });
   return { timedRows, log };

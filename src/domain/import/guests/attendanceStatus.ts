@@ -21,14 +21,14 @@ const ABSENCE_PATTERNS: [AbsenceReason, RegExp][] = [
   [
     "declined",
     createPattern(
-      "decline|not attend|not going|not coming|can't|cannot|won't|unable|regret|rejected|refus|ne viens pas|ne vient pas|ne serai pas|ne pourrai|ne participe|excusé|اعتذر|معتذر|رفض|مرفوض|لن أحضر|لن يحضر|拒绝|不参加|不出席|无法|缺席",
+      "decline|not attend|not going|not coming|can't make|can't attend|can't come|cannot|won't|will not|unable|regret|rejected|refus|ne viens pas|ne vient pas|ne serai pas|ne pourrai|ne participe|excusé|اعتذر|معتذر|رفض|مرفوض|لن أحضر|لن يحضر|拒绝|不参加|不出席|无法|缺席",
       "no|non|false|faux|absent|absente|لا|否",
     ),
   ],
 ];
 
 const LEADING_YES = /^(?:yes|oui|نعم|是)/i;
-const LEADING_NO = /^(?:no|non|لا)\s?[,،.!-]/i;
+const LEADING_NO = /^(?:no|non|لا)(?: ?[,،.!]| -)/i;
 const PARTIAL_REFUND = /partial|partiel/i;
 
 /** Returns why the guest is not coming, or undefined for any other status, a blank one included. */

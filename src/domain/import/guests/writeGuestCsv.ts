@@ -24,18 +24,20 @@ function formatArrival(instant: Instant, timeZone: string): string {
   return wallClock + (offsetMin < 0 ? "-" : "+") + offset;
 }
 
+/** The importer drops one apostrophe before a formula character, so the user's own is doubled. */
+function escapeApostrophe(text: string | undefined): string | undefined {
+  return text?.replace(/^(?='+[=+\-@])/, "'");
+}
+
 export function writeGuestCsv(
   guests: readonly Guest[],
   timeZone: string,
   separator: CsvSeparator,
 ): string {
   const rows = guests.map((guest) => [
-    guest.name,
-    guest.group,
-    guest.company,
-    guest.email,
-    guest.ticketCode,
-    guest.notes,
+    ...[guest.name, guest.group, guest.company, guest.email, guest.ticketCode, guest.notes].map(
+      escapeApostrophe,
+    ),
     guest.checkedInAt && formatArrival(guest.checkedInAt, timeZone),
     String(guest.walkIn),
   ]);

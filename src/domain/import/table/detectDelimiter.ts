@@ -22,7 +22,7 @@ function parseSample(text: string, delimiter: string, countFields: CountHeaderFi
 /** True for "Doe, John" and "Doe, John, Jr.", and false for "John Doe, john@example.com". */
 function isPunctuatedText(cells: readonly string[]): boolean {
   const hasSpaceAfterCommas = cells.slice(1).every((cell) => /^\s+\S/.test(cell));
-  return hasSpaceAfterCommas && !cells.some((cell) => /@|^\s*\d/.test(cell));
+  return hasSpaceAfterCommas && !cells.some((cell) => /^[^<]*@|^\s*\d/.test(cell));
 }
 
 function isSeparatingColumns(
@@ -33,7 +33,7 @@ function isSeparatingColumns(
   if (delimiter === "\t") return splitRows.length > 0;
   if (splitRows.length * 2 < rows.length) return false;
   if (delimiter === ";") return true;
-  if (splitRows.some((cells) => cells.length > 1 && countFields(cells) > 0)) return true;
+  if (splitRows.some((cells) => countFields(cells) > 0)) return true;
   const hasSingleColumnHeader = rows[0]?.length === 1 && countFields(rows[0]) > 0;
   return !hasSingleColumnHeader && !splitRows.every(isPunctuatedText);
 }
