@@ -3,6 +3,7 @@ import type { Scenario } from "../scenario";
 
 // The preview writes to IndexedDB in the background.
 const WRITE_DELAY_MS = 500;
+const RELOAD_TIMEOUT_MS = 120_000;
 
 function createIndexScenario(name: string, indexJson: string): Scenario {
   return {
@@ -14,7 +15,7 @@ function createIndexScenario(name: string, indexJson: string): Scenario {
         json: indexJson,
       });
       await page.waitForTimeout(WRITE_DELAY_MS);
-      await page.reload();
+      await page.reload({ timeout: RELOAD_TIMEOUT_MS });
       await findControl(t("common.retry")).waitFor();
     },
   };

@@ -24,9 +24,8 @@ export const scenarios: Scenario[] = [
     name: "settings-bottom",
     async arrange(driver) {
       await openSettings(driver);
-      await driver
-        .findControl(driver.t("settings.about.title"))
-        .evaluate((row) => row.scrollIntoView());
+      await driver.findControl(driver.t("settings.currency")).hover();
+      await driver.page.mouse.wheel(0, 2000);
     },
   },
   createSheetScenario("settings-language", (t) => t("settings.language.label")),

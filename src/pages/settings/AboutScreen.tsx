@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import Archive from "iconsax-react-nativejs/dist/cjs/Archive";
+import ArchiveBox from "iconsax-react-nativejs/dist/cjs/ArchiveBox";
 import CloudCross from "iconsax-react-nativejs/dist/cjs/CloudCross";
 import Code from "iconsax-react-nativejs/dist/cjs/Code";
 import Lock1 from "iconsax-react-nativejs/dist/cjs/Lock1";
@@ -25,7 +25,7 @@ const APP_ICON = require("../../../assets/icon.png");
 const PRIVACY_STATEMENTS = [
   { key: "collection", icon: ShieldTick },
   { key: "offline", icon: CloudCross },
-  { key: "backups", icon: Archive },
+  { key: "backups", icon: ArchiveBox },
   { key: "permissions", icon: Lock1 },
 ] as const;
 

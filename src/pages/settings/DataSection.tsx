@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import Archive from "iconsax-react-nativejs/dist/cjs/Archive";
+import ArchiveBox from "iconsax-react-nativejs/dist/cjs/ArchiveBox";
 import ExportCurve from "iconsax-react-nativejs/dist/cjs/ExportCurve";
 import FolderOpen from "iconsax-react-nativejs/dist/cjs/FolderOpen";
 import Trash from "iconsax-react-nativejs/dist/cjs/Trash";
@@ -41,7 +41,7 @@ export function DataSection(): ReactNode {
     <Section title={t("settings.data")}>
       <RowGroup>
         <SettingsRow
-          icon={Archive}
+          icon={ArchiveBox}
           title={t("settings.backup")}
           subtitle={backupStatus}
           onPress={openBackup}
