@@ -21,6 +21,7 @@ export function NextEventCard({ event, now }: { event: AgencyEvent; now: Instant
   const getZoneLabel = useZoneLabel();
   const guestCount = useGuestCount(event);
   const { doneCount, totalCount } = computeChecklistProgress(useRecords("checklists", event.id));
+  const hasBudget = useRecords("budgetLines", event.id).length > 0;
   const { varianceMinor } = useWorkspace((workspace) => selectBudgetTotals(workspace, event.id));
 
   const { name, startAt, timeZone } = event;
@@ -52,7 +53,9 @@ export function NextEventCard({ event, now }: { event: AgencyEvent; now: Instant
         },
         {
           label: t("dashboard.variance"),
-          value: formatMoney(varianceMinor, event.currency, { isSigned: true, isCompact: true }),
+          value: hasBudget
+            ? formatMoney(varianceMinor, event.currency, { isSigned: true, isCompact: true })
+            : "–",
           tone: varianceMinor > 0 ? "danger" : undefined,
         },
         { label: t("events.guests"), value: guestCount > 0 ? formatNumber(guestCount) : "–" },

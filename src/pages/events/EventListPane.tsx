@@ -67,7 +67,10 @@ export function EventListPane(listProps: Props): ReactNode {
     <>
       <ScreenHeader
         title={t("common.tabs.Events")}
-        subtitle={t("events.list.upcomingCount", { count: listUpcomingEvents(events, now).length })}
+        subtitle={
+          hasEvents &&
+          t("events.list.upcomingCount", { count: listUpcomingEvents(events, now).length })
+        }
       >
         <IconButton
           icon={ExportCurve}
