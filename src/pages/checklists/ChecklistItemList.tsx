@@ -1,8 +1,7 @@
 import ClipboardText from "iconsax-react-nativejs/dist/cjs/ClipboardText";
-import { startTransition, useOptimistic, useState, type ReactNode, type Ref } from "react";
+import { startTransition, useOptimistic, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type FlatList } from "react-native";
-import { Gesture } from "react-native-gesture-handler";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import ReorderableList, { type ReorderableListReorderEvent } from "react-native-reorderable-list";
 import { AppText } from "../../components/AppText";
@@ -10,12 +9,10 @@ import { EmptyState } from "../../components/EmptyState";
 import type { Checklist, ChecklistItem } from "../../domain/checklist/checklist";
 import { moveItem, sortItems } from "../../domain/checklist/checklistItems";
 import { useCommit } from "../../hooks/useCommit";
+import { useReorderGesture } from "../../hooks/useReorderGesture";
 import { moveChecklistItem } from "../../redux/slices/checklistsSlice";
 import { CARD_GAP, GUTTER } from "../../theme/layout";
 import { ChecklistItemRow } from "./ChecklistItemRow";
-
-// Just above Pressable's 500 ms long press, so that the pan leaves the back swipe alone.
-const DRAG_DELAY_MS = 520;
 
 type Props = {
   checklist: Checklist;
@@ -27,7 +24,7 @@ export function ChecklistItemList({ checklist, ref, onContentSizeChange }: Props
   const { t } = useTranslation();
   const commit = useCommit();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const [panGesture] = useState(() => Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS));
+  const panGesture = useReorderGesture();
   // ReorderableList needs the new order as soon as an item is dropped, before the write completes.
   const [items, showMove] = useOptimistic(sortItems(checklist.items), moveItem);
   const ids = { eventId: checklist.eventId, checklistId: checklist.id };
