@@ -1,3 +1,4 @@
+import { Dimensions } from "react-native";
 import { findAncestorProp } from "./findAncestorProp";
 
 const scaledElements = new WeakSet<Element>();
@@ -19,6 +20,7 @@ function readFontScaleLimit(element: HTMLElement): number {
 
 /** Imitates a phone's large-text setting, which a browser lacks. */
 export function scaleFonts(fontScale: number): void {
+  Dimensions.get("window").fontScale = fontScale;
   new MutationObserver(() => {
     for (const element of document.querySelectorAll<HTMLElement>("[style*='font-size']")) {
       scaleElement(element, fontScale);
