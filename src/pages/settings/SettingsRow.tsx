@@ -33,7 +33,10 @@ type ChoiceProps<Value> = Pick<Props, "icon" | "title"> & {
 };
 
 /** Shows the current option, and opens a sheet to choose another. */
-export function SettingsChoiceRow<Value>({ icon, ...sheetProps }: ChoiceProps<Value>): ReactNode {
+export function SettingsChoiceRow<Value extends string | number>({
+  icon,
+  ...sheetProps
+}: ChoiceProps<Value>): ReactNode {
   const { joinFacts } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = sheetProps.options.find(({ value }) => value === sheetProps.value);
