@@ -101,7 +101,7 @@ export const scenarios: Scenario[] = [
     name: "cues-editor",
     async arrange({ openScreen, pressControl }) {
       await openScreen("RunOfShow", GALA);
-      await pressControl("Welcome speech");
+      await pressControl("Welcome speech,");
     },
   },
   {

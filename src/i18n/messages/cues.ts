@@ -102,8 +102,8 @@ export const cues = {
     incidentCount_many: "{{count, number}} d’incidents",
     incidentCount_other: "{{count, number}} incidents",
     conflict: {
-      overlap: "Chevauche « {{title}} » de {{duration}}",
-      runsIntoFixed: "Déborde de {{duration}} sur « {{title}} »",
+      overlap: "Chevauche « {{title}} » de {{duration}}",
+      runsIntoFixed: "Déborde de {{duration}} sur « {{title}} »",
     },
     menu: {
       start: "Lancer maintenant",

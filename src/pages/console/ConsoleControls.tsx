@@ -89,6 +89,6 @@ export function ConsoleControls({ event, cues, toastOffset }: Props): ReactNode 
 const styles = StyleSheet.create({
   controls: { gap: 8 },
   locked: { pointerEvents: "none" },
-  line: { flexDirection: "row", gap: 8 },
-  secondary: { flexGrow: 1, flexShrink: 1, minWidth: "24%", minHeight: 48, paddingHorizontal: 6 },
+  line: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  secondary: { flexGrow: 1, minWidth: "24%", minHeight: 48, paddingHorizontal: 6 },
 });

@@ -44,7 +44,8 @@ export function ConsoleList({ event, cues, showsIncidents, toastOffset }: Props)
   const { timeZone } = event;
   const isTracked = isScheduleTracked(event, now);
   const { entries, offsetMin, endsAt } = computeSchedule(cues, isTracked ? now : undefined);
-  const nextCue = findNextCue(cues);
+  const isRunnable = canRunCues(event);
+  const nextCue = isRunnable ? findNextCue(cues) : undefined;
   const earlierCount = nextCue === undefined ? 0 : cues.indexOf(nextCue);
   const isCollapsed = earlierCount > 0 && !showsEarlierCues;
 
@@ -91,7 +92,7 @@ export function ConsoleList({ event, cues, showsIncidents, toastOffset }: Props)
         sections={showsIncidents ? [...daySections, incidentSection] : daySections}
         getKey={(item) => ("cue" in item ? item.cue.id : item.id)}
         renderRow={renderRow}
-        selectedKey={canRunCues(event) ? findCurrentCue(cues)?.id : undefined}
+        selectedKey={isRunnable ? findCurrentCue(cues)?.id : undefined}
         header={
           <>
             <ConsoleOverview
