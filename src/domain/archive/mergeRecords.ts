@@ -1,6 +1,6 @@
 import type { Instant } from "../time/zonedTime";
 
-export type Mergeable = { id: string; updatedAt: Instant };
+type Mergeable = { id: string; updatedAt: Instant };
 
 export type RecordChanges<Item> = { added: Item[]; updated: Item[] };
 

@@ -13,7 +13,7 @@ import { taskSchema } from "../task/task";
 import type { Entity, EntityType } from "../workspace/entities";
 import { ArchiveError } from "./archiveError";
 
-export const RECORD_SCHEMAS = {
+const RECORD_SCHEMAS = {
   events: eventSchema,
   contacts: contactSchema,
   reminders: reminderSchema,

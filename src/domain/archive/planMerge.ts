@@ -12,7 +12,7 @@ import { listDoubleAdmissions, mergeGuests, type DoubleAdmission } from "./merge
 import { listRecordChanges, mergeById, type RecordChanges } from "./mergeRecords";
 import { clearUnlessIn, collectIds } from "./references";
 
-export type MergePlan = {
+type MergePlan = {
   guests: RecordChanges<Guest>;
   cues: RecordChanges<Cue>;
   incidents: RecordChanges<Incident>;

@@ -10,7 +10,7 @@ export function createProgressCounter(
   let doneUnitCount = 0;
   return (unitCount) => {
     doneUnitCount += unitCount;
-    return onProgress(doneUnitCount / Math.max(totalUnitCount, 1));
+    return onProgress(doneUnitCount / Math.max(totalUnitCount, doneUnitCount, 1));
   };
 }
 

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import type { EntityType } from "../../domain/workspace/entities";
 
-export type SectionName = Exclude<EntityType, "reminders"> | "attachments";
+type SectionName = Exclude<EntityType, "reminders"> | "attachments";
 
 /** "Guests: 600", or "Guests: 600 (now 580)" when the file replaces currentCount records. */
 export function formatCountLine(

@@ -11,6 +11,7 @@ import { IconTile } from "../../components/IconTile";
 import { GroupedList } from "../../components/list/GroupedList";
 import { Row } from "../../components/list/Row";
 import { RowGroup } from "../../components/list/RowGroup";
+import { Section } from "../../components/list/Section";
 import { Stat, StatRow } from "../../components/Stat";
 import type { DoubleAdmission } from "../../domain/archive/mergeGuests";
 import type { MergePreview } from "../../domain/archive/planMerge";
@@ -59,15 +60,17 @@ export function MergeSummary({ openedFile, preview, isMerged, onReplace }: Props
         />
       )}
       {kind === "event" && !isMerged && (
-        <RowGroup>
-          <Row
-            title={t("archive.open.replace")}
-            subtitle={t("archive.open.replaceHint")}
-            leading={<IconTile icon={ArrowSwapHorizontal} tone="danger" />}
-            trailing={<Chevron />}
-            onPress={onReplace}
-          />
-        </RowGroup>
+        <Section title={t("archive.open.planChanged")}>
+          <RowGroup>
+            <Row
+              title={t("archive.open.replace")}
+              subtitle={t("archive.open.replaceHint")}
+              leading={<IconTile icon={ArrowSwapHorizontal} tone="danger" />}
+              trailing={<Chevron />}
+              onPress={onReplace}
+            />
+          </RowGroup>
+        </Section>
       )}
     </View>
   );

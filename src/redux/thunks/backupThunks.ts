@@ -16,7 +16,7 @@ import { getWorkspaceData } from "../workspace/workspace";
 import { commitWorkspace } from "./commitWorkspace";
 import { deleteOrphanAttachments } from "./deleteAttachments";
 
-export type SavedBackup = SavedArchive & { fileName: string };
+type SavedBackup = SavedArchive & { fileName: string };
 
 /** Includes the seconds, so that a backup never takes the name of the previous one. */
 function formatBackupName(now: Instant, timeZone: string): string {

@@ -1,7 +1,7 @@
 import { ZipPassThrough } from "fflate";
 import noop from "lodash/noop";
 
-export type Checksum = { update(chunk: Uint8Array): void; digest(): number };
+type Checksum = { update(chunk: Uint8Array): void; digest(): number };
 
 /** A streaming CRC-32. fflate exposes its implementation only through a zip entry. */
 export function createChecksum(): Checksum {

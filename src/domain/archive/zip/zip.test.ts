@@ -1,4 +1,4 @@
-import { strToU8, unzipSync, zipSync } from "fflate";
+import { strToU8, unzipSync, Zip, ZipPassThrough, zipSync } from "fflate";
 import range from "lodash/range";
 import { readVerifiedChunks } from "./entryChunks";
 import { writeZip } from "./writeZip";
@@ -53,6 +53,26 @@ test("lists more than 65,535 entries through the ZIP64 end record", async () => 
   const sources = range(65_536).map((index) => ({ name: `${index}`, chunks: [] }));
   const zipBytes = await packSources(sources);
   expect(readZipEntries(createReader(zipBytes), zipBytes.length).length).toBe(65_536);
+});
+
+test("reads an entry that starts beyond 4 GiB", () => {
+  const paddingChunk = new Uint8Array(2 ** 24);
+  const paddingBytes = 2 ** 32;
+  // The padding is counted and not kept, so `parts` is the file with that range cut out.
+  const parts = [];
+  const zip = new Zip((_error, bytes) => bytes !== paddingChunk && parts.push(bytes));
+  const padding = { filename: "padding", compression: 0, crc: 0, size: paddingBytes };
+  zip.add(padding);
+  range(256).forEach((index) => padding.ondata(null, paddingChunk, index === 255));
+  const lastEntry = new ZipPassThrough("entry");
+  zip.add(lastEntry);
+  lastEntry.push(TEXT_BYTES, true);
+  zip.end();
+
+  const bytes = new Uint8Array(Buffer.concat(parts));
+  const reader = { read: (offset, size) => createReader(bytes).read(offset - paddingBytes, size) };
+  const [, entry] = readZipEntries(reader, bytes.length + paddingBytes);
+  expect(Buffer.concat([...readVerifiedChunks(reader, entry)]).equals(TEXT_BYTES)).toBe(true);
 });
 
 test("rejects an entry whose CRC-32 differs", async () => {
