@@ -196,13 +196,13 @@ export const archive = {
     unchanged: "{{reason}} Rien n’a été modifié sur cet appareil.",
     refusals: {
       foreign: "Ce n’est pas un fichier Cuebook. Choisissez le fichier .zip créé par Cuebook.",
-      truncated: "Il est incomplet : la fin manque. Téléchargez-le ou copiez-le à nouveau.",
+      truncated: "Il est incomplet : la fin manque. Téléchargez-le ou copiez-le à nouveau.",
       corrupt:
-        "Il est endommagé : son contenu diffère de ce qui a été écrit. Essayez une autre copie.",
+        "Il est endommagé : son contenu diffère de ce qui a été écrit. Essayez une autre copie.",
       newerVersion:
         "Il provient d’une version plus récente de Cuebook. Mettez l’application à jour, puis réessayez.",
       unsafeName:
-        "Il contient un nom de fichier qui pointe hors de son dossier : l’ouvrir n’est pas sûr.",
+        "Il contient un nom de fichier qui pointe hors de son dossier : l’ouvrir n’est pas sûr.",
       invalidRecord: "Il contient un élément dont une valeur est absente, en double ou invalide.",
       danglingReference:
         "L’un de ses éléments renvoie à un événement, un contact, une tâche ou une séquence qui n’y figure pas.",
@@ -210,9 +210,9 @@ export const archive = {
       insufficientSpace:
         "Son contenu dépasse l’espace libre de cet appareil. Libérez de l’espace, puis réessayez.",
       expectedBackup:
-        "Il contient un seul événement, pas une sauvegarde. Utilisez « Ouvrir un fichier d’événement ».",
+        "Il contient un seul événement, pas une sauvegarde. Utilisez « Ouvrir un fichier d’événement ».",
       expectedEventFile:
-        "C’est la sauvegarde de tout un espace de travail. Utilisez « Restaurer une sauvegarde » dans les réglages.",
+        "C’est la sauvegarde de tout un espace de travail. Utilisez « Restaurer une sauvegarde » dans les réglages.",
       conflict:
         "Il contient des éléments ou des fichiers qui appartiennent à un autre événement de cet appareil.",
       tooManyGuests: "L’événement dépasserait la limite de {{limit, number}} invités.",
@@ -224,21 +224,21 @@ export const archive = {
       never: "Aucune sauvegarde",
       contents: "Un seul fichier réunit toutes les données, les documents et les photos.",
       advice:
-        "Gardez-en une copie hors de cet appareil, en lieu sûr : quiconque a le fichier peut le lire.",
+        "Gardez-en une copie hors de cet appareil, en lieu sûr : quiconque a le fichier peut le lire.",
       action: "Sauvegarder",
       savedTitle: "Sauvegarde enregistrée",
       savedMessage: "Le fichier est complet et vérifié. Gardez-en une copie hors de cet appareil.",
       missingFiles:
-        "Documents ou photos dont le fichier n’était plus sur cet appareil : {{total, number}}",
+        "Documents ou photos dont le fichier n’était plus sur cet appareil : {{total, number}}",
     },
     restore: {
       title: "Restauration",
       hint: "Remplace tout le contenu de cet appareil par une sauvegarde. Vous voyez ce qu’elle contient avant tout changement.",
       action: "Restaurer une sauvegarde",
-      confirmTitle: "Restaurer cette sauvegarde ?",
-      holds: "Créée le {{time}}. Elle contient :",
-      line: "{{label}} : {{total, number}}",
-      comparedLine: "{{label}} : {{total, number}} (actuellement {{current, number}})",
+      confirmTitle: "Restaurer cette sauvegarde ?",
+      holds: "Créée le {{time}}. Elle contient :",
+      line: "{{label}} : {{total, number}}",
+      comparedLine: "{{label}} : {{total, number}} (actuellement {{current, number}})",
       replaces: "Elle remplace tout sur cet appareil, réglages compris. C’est irréversible.",
       replacesUnreadable:
         "Elle remplace l’espace de travail qui n’a pas pu être ouvert. C’est irréversible.",
@@ -257,8 +257,8 @@ export const archive = {
       included: "Dans le fichier",
       optional: "Exclus, sauf si vous les ajoutez",
       budget: "Budget",
-      budgetHint: "Montants et paiements · Lignes : {{total, number}}",
-      documentsHint: "Fichiers : {{total, number}} · {{size}}",
+      budgetHint: "Montants et paiements · Lignes : {{total, number}}",
+      documentsHint: "Fichiers : {{total, number}} · {{size}}",
       doorListName: "{{name}} - liste d’accueil",
       event: {
         label: "Événement",
@@ -277,7 +277,7 @@ export const archive = {
     },
     open: {
       title: "Ouvrir un fichier d’événement",
-      emptyTitle: "Vous avez reçu un fichier ?",
+      emptyTitle: "Vous avez reçu un fichier ?",
       emptyHint:
         "Enregistrez l’événement ou la liste d’accueil sur cet appareil, puis choisissez le fichier ici. Vous voyez d’abord ce qu’il change.",
       choose: "Choisir un fichier",
@@ -290,7 +290,7 @@ export const archive = {
       mergedChanges: "Apporté par la fusion",
       mergeHint:
         "La dernière modification l’emporte, la première arrivée est conservée et rien n’est supprimé.",
-      upToDate: "Rien à fusionner : cet appareil a déjà les résultats de ce fichier.",
+      upToDate: "Rien à fusionner : cet appareil a déjà les résultats de ce fichier.",
       mergedHint: "Les résultats du fichier sont maintenant sur cet appareil.",
       merge: "Fusionner",
       arrivedAfter: "Arrivés, avec ce fichier",
@@ -310,7 +310,7 @@ export const archive = {
       planChanged: "Si le programme a changé",
       replace: "Remplacer par la version du fichier",
       replaceHint: "Reprend aussi ses détails, tâches et check-lists",
-      replaceTitle: "Remplacer {{name}} ?",
+      replaceTitle: "Remplacer {{name}} ?",
       replaceMessage:
         "Les détails de l’événement et les sections ci-dessous deviennent ceux du fichier. Les modifications faites sur cet appareil y sont perdues, pointages compris. Les autres sections restent.",
       replaceConfirm: "Remplacer",
