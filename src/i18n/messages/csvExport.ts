@@ -29,7 +29,7 @@ export const csvExport = {
   },
   fr: {
     title: "Exporter",
-    subtitle: "Fichiers CSV pour Excel, Numbers ou Sheets",
+    subtitle: "Fichiers CSV pour tableur",
     scope: { label: "Périmètre", all: "Tous les événements", one: "Un événement" },
     event: "Événement",
     content: { label: "Contenu", both: "Les deux", events: "Événements", tasks: "Tâches" },

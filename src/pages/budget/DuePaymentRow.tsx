@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import Wallet3 from "iconsax-react-nativejs/dist/cjs/Wallet3";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { IconTile } from "../../components/IconTile";
 import { Row } from "../../components/list/Row";
 import { Touchable } from "../../components/Touchable";
@@ -15,6 +15,9 @@ import { markPaymentPaid } from "../../redux/slices/budgetSlice";
 import { AmountText } from "./AmountText";
 
 const DAYS_PER_WEEK = 7;
+
+// On a narrower window, or with larger text, the title needs the icon's width to show its due date.
+const MIN_WIDTH_FOR_ICON = 340;
 
 function useDueTitle({ event, payment, daysUntilDue }: DuePayment): string {
   const { t } = useTranslation();
@@ -40,6 +43,7 @@ export function DuePaymentRow({ duePayment, showsEventName }: Props): ReactNode 
   const commit = useCommit();
   const supplier = useRecord("contacts", line.supplierId);
   const title = useDueTitle(duePayment);
+  const { width, fontScale } = useWindowDimensions();
 
   const lineKey = { eventId: event.id, lineId: line.id };
   const payee = supplier?.company ?? line.label;
@@ -58,7 +62,11 @@ export function DuePaymentRow({ duePayment, showsEventName }: Props): ReactNode 
       titleTone={isLate ? "danger" : undefined}
       subtitle={joinFacts(payee, showsEventName && event.name)}
       spokenDetail={amount}
-      leading={<IconTile icon={Wallet3} tone={isLate ? "danger" : "warning"} />}
+      leading={
+        width / fontScale >= MIN_WIDTH_FOR_ICON && (
+          <IconTile icon={Wallet3} tone={isLate ? "danger" : "warning"} />
+        )
+      }
       trailingControl={
         <Touchable
           label={[t("budget.due.markPaid"), payment.label, payee, amount].join(", ")}
