@@ -2,7 +2,6 @@ import groupBy from "lodash/groupBy";
 import type { BudgetLine } from "../budget/budgetLine";
 import type { Cue } from "../cue/cue";
 import type { Guest } from "../guest/guest";
-import { MAX_GUESTS_PER_EVENT } from "../limits";
 import { buildSearchKey } from "../text/search";
 import type { Instant } from "../time/zonedTime";
 import { budgetList, type BudgetValues } from "./budget/budgetList";

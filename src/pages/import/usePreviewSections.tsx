@@ -2,6 +2,7 @@ import difference from "lodash/difference";
 import partition from "lodash/partition";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Badge } from "../../components/Badge";
 import { CheckMark } from "../../components/Checkbox";
 import type { ListSection } from "../../components/list/GroupedList";
 import { Row } from "../../components/list/Row";
@@ -80,6 +81,7 @@ export function usePreviewSections(options: Options): ListSection<PreviewItem>[]
     title: string,
     rows: readonly SelectableRow<Key>[],
     selection: Selection<Key>,
+    selectedBadge?: ReactNode,
   ): ListSection<PreviewItem> {
     const isAllSelected = rows.every(({ key }) => selection.keys.has(key));
     const action: SectionHeaderProps["action"] = {
@@ -94,6 +96,7 @@ export function usePreviewSections(options: Options): ListSection<PreviewItem>[]
           role="checkbox"
           aria-checked={selection.keys.has(key)}
           leading={<CheckMark isChecked={selection.keys.has(key)} />}
+          trailing={selection.keys.has(key) && selectedBadge}
           onPress={() => toggleKey(selection, key)}
         />
       ),
@@ -131,7 +134,12 @@ export function usePreviewSections(options: Options): ListSection<PreviewItem>[]
         describeRow: () => describeGuest(guest),
       }));
       return [
-        createSelectableSection(t("imports.missing.removable"), removableRows, removedGuests),
+        createSelectableSection(
+          t("imports.missing.removable"),
+          removableRows,
+          removedGuests,
+          <Badge label={t("imports.missing.remove")} tone="danger" />,
+        ),
         createPlainSection(t("imports.missing.arrived"), arrivedGuests, describeGuest),
       ];
     }
