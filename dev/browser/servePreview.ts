@@ -27,7 +27,7 @@ export async function servePreview(): Promise<PreviewServer> {
       stdio: ["ignore", "ignore", "inherit"],
     },
   );
-  const server = createServer(sirv(buildDirectory, { dotfiles: true }));
+  const server = createServer(sirv(buildDirectory, { dotfiles: true, etag: true }));
   await new Promise<void>((resolve) => server.listen(0, "127.0.0.1", resolve));
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
