@@ -63,7 +63,6 @@ export const cues = {
       location: "Location",
     },
     dayJ: {
-      openConsole: "Open console",
       progress: "Cues run",
       start: "Starts",
       end: "Ends",
@@ -146,7 +145,6 @@ export const cues = {
       location: "Lieu",
     },
     dayJ: {
-      openConsole: "Ouvrir la console",
       progress: "Séquences jouées",
       start: "Début",
       end: "Fin",
@@ -227,7 +225,6 @@ export const cues = {
       location: "المكان",
     },
     dayJ: {
-      openConsole: "فتح لوحة يوم الفعالية",
       progress: "الفقرات المنجزة",
       start: "البداية",
       end: "النهاية",
@@ -298,7 +295,6 @@ export const cues = {
       location: "地点",
     },
     dayJ: {
-      openConsole: "打开控制台",
       progress: "已执行环节",
       start: "开始",
       end: "结束",

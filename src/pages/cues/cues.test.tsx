@@ -152,7 +152,7 @@ describe("the cue editor", () => {
 describe("the Day J tab", () => {
   test("opens the console", async () => {
     await openCues("EventDetail", [SPEECH], { tab: "DayJ" });
-    await pressControl("Open console");
+    await pressControl("Open the Day J console");
     expect(getControl("Start: Speech")).toBeOnTheScreen();
   });
 

@@ -4,11 +4,9 @@ import Danger from "iconsax-react-nativejs/dist/cjs/Danger";
 import Import from "iconsax-react-nativejs/dist/cjs/Import";
 import Mobile from "iconsax-react-nativejs/dist/cjs/Mobile";
 import People from "iconsax-react-nativejs/dist/cjs/People";
-import Play from "iconsax-react-nativejs/dist/cjs/Play";
 import Printer from "iconsax-react-nativejs/dist/cjs/Printer";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "../../components/Button";
 import { Chevron } from "../../components/Chevron";
 import { IconTile } from "../../components/IconTile";
 import { Row } from "../../components/list/Row";
@@ -23,6 +21,7 @@ import type { Tone } from "../../theme/palette";
 import { useAttendanceText } from "../checkIn/useAttendanceText";
 import { RehearsalBanner } from "../console/RehearsalBanner";
 import { useSortedCues } from "../cues/useSortedCues";
+import { OpenConsoleButton } from "../events/OpenConsoleButton";
 import { RunOfShowSummary } from "./RunOfShowSummary";
 
 export function DayJTab({ event }: EventTabProps): ReactNode {
@@ -71,11 +70,7 @@ export function DayJTab({ event }: EventTabProps): ReactNode {
         </Section>
       </ScrollBody>
       <ScreenFooter>
-        <Button
-          icon={Play}
-          label={t("cues.dayJ.openConsole")}
-          onPress={() => navigation.navigate("Console", { eventId })}
-        />
+        <OpenConsoleButton eventId={eventId} />
       </ScreenFooter>
     </>
   );
