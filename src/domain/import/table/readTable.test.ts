@@ -99,6 +99,15 @@ describe("a workbook", () => {
     expect(await readValues("guests", bytes)).toMatchObject([{ name: "Ada", group: "3" }]);
   });
 
+  test("keeps the text and the row numbers of a long sheet", async () => {
+    const rows = range(4_000).map((index) => (index % 3 === 0 ? [] : [`Zoé ${index + 1}`]));
+    const plan = await planTable(
+      "guests",
+      createWorkbook({ "Invités & co": rows, Notes: [["x"]] }),
+    );
+    expect(plan.entries.map(({ rowNumber }) => [`Zoé ${rowNumber}`])).toEqual(rows.filter(String));
+  });
+
   test("reads a sheet that unpacks beyond 512 kB", async () => {
     const rows = range(15_000).map((index) => [`Guest ${index}`]);
     expect(await readGuestNames(createWorkbook({ List: rows }))).toHaveLength(15_000);

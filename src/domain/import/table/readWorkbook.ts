@@ -1,7 +1,10 @@
+import { zipSync } from "fflate";
+import maxBy from "lodash/maxBy";
 import readXlsxFile from "read-excel-file/universal";
 import { MS_PER_DAY, MS_PER_MINUTE, MS_PER_SECOND } from "../../time/zonedTime";
 import { ImportError } from "../importError";
-import { forEachInBatches, scaleProgress, type ReportProgress } from "../progress";
+import { scaleProgress, type ReportProgress } from "../progress";
+import { splitWorksheets } from "./splitWorksheets";
 import { hasContent, normalizeCellText, type Cell, type Sheet, type TableRow } from "./table";
 import { checkWorkbookDirectory, unpackWorkbook } from "./unpackWorkbook";
 
@@ -28,22 +31,37 @@ function toCell(value: unknown): Cell {
   return value === null ? "" : normalizeCellText(String(value));
 }
 
+/** Each segment has its own width, and a row wider than the header would count as shifted. */
+function padRows(rows: readonly TableRow[]): TableRow[] {
+  const columnCount = maxBy(rows, ({ cells }) => cells.length)?.cells.length ?? 0;
+  return rows.map(({ rowNumber, cells }) => ({
+    rowNumber,
+    cells: cells.concat(new Array<Cell>(columnCount - cells.length).fill("")),
+  }));
+}
+
 async function readSheets(bytes: Uint8Array, reportProgress: ReportProgress): Promise<Sheet[]> {
   checkWorkbookDirectory(bytes);
-  const unpackedBytes = await unpackWorkbook(bytes, scaleProgress(reportProgress, 0, 0.3));
-  await reportProgress(0.3);
-  const sheets: Sheet[] = [];
-  for (const { sheet: name, data } of await readXlsxFile(unpackedBytes)) {
-    const rows: TableRow[] = [];
-    let rowNumber = 0;
-    await forEachInBatches(data, scaleProgress(reportProgress, 0.9, 1), (values) => {
-      rowNumber++;
+  const originalParts = await unpackWorkbook(bytes, scaleProgress(reportProgress, 0, 0.2));
+  const { parts, rowOffsets } = await splitWorksheets(
+    originalParts,
+    scaleProgress(reportProgress, 0.2, 0.4),
+  );
+  // Uncompressed, because read-excel-file inflates large parts in a Worker, which Hermes lacks.
+  const segments = await readXlsxFile(zipSync(parts, { level: 0 }));
+
+  const rowsBySheet = new Map<string, TableRow[]>();
+  for (const [segmentIndex, { sheet: name, data }] of segments.entries()) {
+    await reportProgress(0.9 + (0.1 * segmentIndex) / segments.length);
+    const rows = rowsBySheet.get(name) ?? [];
+    rowsBySheet.set(name, rows);
+    const firstRowNumber = (rowOffsets[segmentIndex] ?? 0) + 1;
+    data.forEach((values, rowIndex) => {
       const cells = values.map(toCell);
-      if (hasContent(cells)) rows.push({ rowNumber, cells });
+      if (hasContent(cells)) rows.push({ rowNumber: firstRowNumber + rowIndex, cells });
     });
-    sheets.push({ name, rows });
   }
-  return sheets;
+  return Array.from(rowsBySheet, ([name, rows]) => ({ name, rows: padRows(rows) }));
 }
 
 /** Rejects with ImportError. Any other error, a cancellation included, becomes its `cause`. */

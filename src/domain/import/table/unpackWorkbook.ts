@@ -1,14 +1,14 @@
-import { strFromU8, Unzip, UnzipInflate, unzipSync, zipSync, type UnzipFile } from "fflate";
+import { strFromU8, Unzip, UnzipInflate, unzipSync, type UnzipFile } from "fflate";
 import mapValues from "lodash/mapValues";
 import sumBy from "lodash/sumBy";
 import { ImportError, MAX_UNPACKED_BYTES } from "../importError";
 import type { ReportProgress } from "../progress";
+import { WORKBOOK_PATH, type WorkbookParts } from "./splitWorksheets";
 import { MAX_SHEET_ROWS } from "./table";
 
 // Deflate expands at most about 1,000 times, so one slice cannot overshoot the limit by much.
 const SLICE_BYTES = 32_000;
 
-const WORKBOOK_PATH = "xl/workbook.xml";
 const XML_PATH = /^xl\/.*\.(xml|rels)$/;
 
 // A match that spans two chunks is missed, so the count is a lower bound.
@@ -42,15 +42,11 @@ function concatChunks(chunks: readonly Uint8Array[]): Uint8Array {
   return bytes;
 }
 
-/**
- * Inflates the XML parts slice by slice, and stops as soon as a limit is exceeded.
- * Returns them as an uncompressed zip: read-excel-file inflates large parts in a Worker, which
- * Hermes lacks.
- */
+/** Inflates the XML parts slice by slice, and stops as soon as a limit is exceeded. */
 export async function unpackWorkbook(
   bytes: Uint8Array,
   reportProgress: ReportProgress,
-): Promise<Uint8Array> {
+): Promise<WorkbookParts> {
   const chunksByPath: Record<string, Uint8Array[]> = {};
   let unpackedByteCount = 0;
   let failure: ImportError | undefined;
@@ -82,5 +78,5 @@ export async function unpackWorkbook(
     unzip.push(bytes.subarray(offset, offset + SLICE_BYTES), offset + SLICE_BYTES >= bytes.length);
     if (failure) throw failure;
   }
-  return zipSync(mapValues(chunksByPath, concatChunks), { level: 0 });
+  return mapValues(chunksByPath, concatChunks);
 }
