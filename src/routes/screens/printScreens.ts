@@ -1,3 +1,4 @@
+import { PrintScreen } from "../../pages/print/PrintScreen";
 import type { ScreenLoaders } from "./screenLoaders";
 
-export const printScreens: ScreenLoaders = {};
+export const printScreens: ScreenLoaders = { stack: { Print: () => PrintScreen } };

@@ -1,0 +1,55 @@
+import { computeActualTiming, type ActualTiming } from "../../../domain/cue/actualTiming";
+import type { Cue } from "../../../domain/cue/cue";
+import { formatDuration } from "../../../i18n/formatDuration";
+import { listCueDays, renderDayRows } from "./cueRows";
+import { renderBadge, renderRow, renderSection, renderTable } from "./elements";
+import { html, isolateText, type Html } from "./html";
+import type { Report } from "./report";
+import { formatNearbyTime } from "./reportTexts";
+
+function renderStartBadge({ t }: Report, cue: Cue, timing: ActualTiming | undefined): Html {
+  if (timing === undefined) {
+    const label = cue.status === "skipped" ? t("cues.status.skipped") : t("print.page.notRun");
+    return renderBadge(label, "neutral");
+  }
+  const { startOffsetMin } = timing;
+  if (startOffsetMin === 0) return renderBadge(t("liveConsole.onTime"), "success");
+  const duration = formatDuration(Math.abs(startOffsetMin), t);
+  return startOffsetMin > 0
+    ? renderBadge(t("liveConsole.behind", { duration }), "warning")
+    : renderBadge(t("liveConsole.ahead", { duration }), "success");
+}
+
+/** Planned against actual times. The plan is the one from before any Delay. */
+export function renderTiming(report: Report): Html {
+  const { t, event, formatters } = report;
+  const columns = [
+    { label: t("incidents.editor.cue") },
+    { label: t("budget.planned"), widthPercent: 22 },
+    { label: t("budget.actual"), widthPercent: 22 },
+    { label: t("print.page.startOffset"), widthPercent: 23, isNumeric: true },
+  ];
+
+  function renderInterval(startTime: string, durationMin: number | undefined): Html {
+    const duration = durationMin !== undefined && formatDuration(durationMin, t);
+    return html`<time>${startTime}</time><span class="detail duration">${duration}</span>`;
+  }
+
+  function renderCue(cue: Cue): Html {
+    const timing = computeActualTiming(cue);
+    return renderRow(columns, [
+      html`<b>${isolateText(cue.title)}</b>`,
+      renderInterval(formatters.formatTime(cue.plannedAt, event.timeZone), cue.durationMin),
+      timing &&
+        renderInterval(
+          formatNearbyTime(report, timing.startedAt, cue.plannedAt),
+          timing.durationMin,
+        ),
+      renderStartBadge(report, cue, timing),
+    ]);
+  }
+
+  const originalCues = report.cues.map((cue) => ({ ...cue, plannedAt: cue.originalPlannedAt }));
+  const rows = renderDayRows(columns, listCueDays(report, originalCues), renderCue);
+  return renderSection(t("print.page.timing"), renderTable(columns, rows));
+}
