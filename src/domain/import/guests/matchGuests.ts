@@ -2,7 +2,7 @@ import findLastIndex from "lodash/findLastIndex";
 import type { Guest } from "../../guest/guest";
 import { normalizeSearchText } from "../../text/search";
 import { forEachInBatches, scaleProgress, type ReportProgress } from "../progress";
-import { isPlaceholder } from "../rowReader";
+import { collapseWhitespace, isPlaceholder } from "../rowReader";
 import type { GuestValues } from "./guestList";
 
 /** The comparable form of a guest's fields. An absent field is "". */
@@ -39,7 +39,7 @@ function toMatchText(text: string | undefined): string {
 /** A spreadsheet drops leading zeros when it saves a file again, so they are not compared. */
 export function toTicketKey(ticketCode: string | undefined): string {
   if (ticketCode === undefined || isPlaceholder(ticketCode)) return "";
-  return ticketCode.replace(/^0+(?=\d+$)/, "");
+  return collapseWhitespace(ticketCode).replace(/^0+(?=\d+$)/, "");
 }
 
 function toIdentity({ name, email, ticketCode, group, company }: GuestValues): Identity {
