@@ -10,7 +10,8 @@ import type { Incident } from "../../domain/incident/incident";
 import { toLocalDate } from "../../domain/time/zonedTime";
 import { useFormatters } from "../../i18n/LanguageProvider";
 import { useRecord } from "../../redux/hooks";
-import { SEVERITY_APPEARANCE, STATUS_TONES } from "./incidentAppearance";
+import { SEVERITY_APPEARANCE } from "./incidentAppearance";
+import { STATUS_TONES } from "./incidentTones";
 
 type Props = { incident: Incident; event: AgencyEvent };
 
