@@ -62,7 +62,7 @@ export function buildSampleRecords(kind: ReportKind, length: SampleLength): Repo
   const overrides: Record<ReportKind, Record<SampleLength, Partial<ReportRecords>>> = {
     runOfShow: { short: {}, long: { cues: repeatCues(cues, 21) } },
     guestList: {
-      short: { guests: guests.slice(404, 420) },
+      short: { guests: guests.slice(405, 419) },
       long: { guests: guests.slice(-300) },
     },
     budget: { short: {}, long: { budgetLines: repeatRecords(budgetLines, 32) } },

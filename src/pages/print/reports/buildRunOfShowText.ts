@@ -3,7 +3,7 @@ import type { Cue } from "../../../domain/cue/cue";
 import { filterCuesByOwner } from "../../../domain/cue/cueOwners";
 import { isRightToLeft } from "../../../domain/settings/language";
 import { formatDuration } from "../../../i18n/formatDuration";
-import { listCueDays } from "./cueRows";
+import { listCueDays } from "./dayTables";
 import type { Report } from "./report";
 import { formatEventDates, formatReportTitle, formatZoneLabel } from "./reportTexts";
 import { listSuppliers } from "./suppliers";

@@ -6,14 +6,25 @@ import type { Report } from "./report";
 /** The columns without widthPercent share the remaining width. */
 export type Column = { label: string; widthPercent?: number; isNumeric?: boolean };
 
-/** The browser repeats the header on each page. `rows` come from renderRow and renderGroupRow. */
-export function renderTable(columns: readonly Column[], rows: HtmlContent): Html {
-  const headers = columns.map(({ label, widthPercent, isNumeric }) => {
-    const width = widthPercent === undefined ? "auto" : `${widthPercent}%`;
-    return html`<th class="${isNumeric && "numeric"}" style="width: ${width}">${label}</th>`;
-  });
+/** The browser repeats `title` and the header on each page. `rows` come from renderRow. */
+export function renderTable(columns: readonly Column[], rows: HtmlContent, title?: string): Html {
+  const widths = columns.map(({ widthPercent }) =>
+    widthPercent === undefined ? html`<col />` : html`<col style="width: ${widthPercent}%" />`,
+  );
+  const headers = columns.map(
+    ({ label, isNumeric }) => html`<th class="${isNumeric && "numeric"}">${label}</th>`,
+  );
+  const titleRow =
+    title !== undefined &&
+    html`<tr class="group">
+      <td colspan="${columns.length}">${title}</td>
+    </tr>`;
   return html`<table>
+    <colgroup>
+      ${widths}
+    </colgroup>
     <thead>
+      ${titleRow}
       <tr>
         ${headers}
       </tr>
@@ -34,13 +45,6 @@ export function renderRow(
   );
   // prettier-ignore
   return html`<tr class="${variant}">${cellElements}</tr>`;
-}
-
-/** A heading across the table, which stays on the page of the row that follows it. */
-export function renderGroupRow(columns: readonly Column[], label: string): Html {
-  return html`<tr class="group">
-    <td colspan="${columns.length}">${label}</td>
-  </tr>`;
 }
 
 export function renderSection(title: string, content: HtmlContent): Html {

@@ -4,7 +4,7 @@ import { countAttendance } from "../../../domain/guest/attendance";
 import type { Guest } from "../../../domain/guest/guest";
 import { buildGuestIndex } from "../../../domain/guest/guestIndex";
 import type { Instant } from "../../../domain/time/zonedTime";
-import { renderBadge, renderGroupRow, renderRow, renderTable } from "./elements";
+import { renderBadge, renderRow, renderTable } from "./elements";
 import { html, isolateText, type Html, type HtmlContent } from "./html";
 import type { Report } from "./report";
 
@@ -54,10 +54,11 @@ export function renderGuestList(report: Report): HtmlContent {
     t("print.guestCount", { count: guests.length }),
     presentCount > 0 && t("guests.counterWithoutTotal", { arrivedCount: presentCount }),
   );
-  const rows = [
-    buildGuestIndex(guests).map(({ guest }) => renderGuest(guest)),
-    renderGroupRow(columns, t("print.page.walkIns")),
-    times(BLANK_ROW_COUNT, () => renderRow(columns, [EMPTY_BOX])),
+  const rows = buildGuestIndex(guests).map(({ guest }) => renderGuest(guest));
+  const blankRows = times(BLANK_ROW_COUNT, () => renderRow(columns, [EMPTY_BOX]));
+  return [
+    html`<h2>${summary}</h2>`,
+    renderTable(columns, rows),
+    html`<div class="unbroken">${renderTable(columns, blankRows, t("print.page.walkIns"))}</div>`,
   ];
-  return [html`<h2>${summary}</h2>`, renderTable(columns, rows)];
 }

@@ -1,21 +1,20 @@
 import sortBy from "lodash/sortBy";
 import type { Incident } from "../../../domain/incident/incident";
-import { SEVERITY_APPEARANCE, STATUS_TONES } from "../../incidents/incidentAppearance";
+import { SEVERITY_TONES, STATUS_TONES } from "../../incidents/incidentTones";
 import { renderBadge, renderDetail, renderFacts, renderNotes, renderSection } from "./elements";
 import { html, isolateText, type Html, type HtmlContent } from "./html";
 import type { Report, ReportAssets } from "./report";
 import { formatNearbyTime } from "./reportTexts";
 import { findSupplierName } from "./suppliers";
 
-function renderResolution(report: Report, incident: Incident): HtmlContent {
-  const { t } = report;
-  const { resolution, resolvedAt, occurredAt } = incident;
+function renderResolution({ t, event, formatters }: Report, incident: Incident): HtmlContent {
+  const { resolution, resolvedAt } = incident;
   if (resolution === undefined && resolvedAt === undefined) return undefined;
   const label =
     resolvedAt === undefined
       ? t("print.page.resolution")
       : t("incidents.editor.resolvedAt", {
-          time: formatNearbyTime(report, resolvedAt, occurredAt),
+          time: formatters.formatDateTime(resolvedAt, event.timeZone, "dayMonth"),
         });
   return html`<div class="resolution">${renderDetail(label)}${renderNotes(resolution)}</div>`;
 }
@@ -36,7 +35,7 @@ function renderIncident(report: Report, incident: Incident, photoBase64?: string
     <div>
       <h3>
         ${isolateText(incident.title)}
-        ${renderBadge(t(`incidents.severity.${severity}`), SEVERITY_APPEARANCE[severity].tone)}
+        ${renderBadge(t(`incidents.severity.${severity}`), SEVERITY_TONES[severity])}
         ${renderBadge(t(`incidents.status.${status}`), STATUS_TONES[status])}
       </h3>
       ${renderDetail(facts)} ${renderNotes(incident.description)}

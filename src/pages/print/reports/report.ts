@@ -16,16 +16,24 @@ export type ReportOptions = {
   includesBudget?: boolean;
 };
 
+type ReportFont = {
+  name: keyof typeof FONT_ASSETS;
+  family: string;
+  weight: number;
+  /** At one font size, Arabic letters and digits look smaller than Latin ones. */
+  scalePercent: number;
+};
+
 /** Both scripts are inlined in every language, because names come in any script. */
 export const REPORT_FONTS = [
-  { name: "Inter-500", family: "Inter", weight: 500 },
-  { name: "Inter-700", family: "Inter", weight: 700 },
-  { name: "IBMPlexSansArabic-500", family: "Plex Arabic", weight: 500 },
-  { name: "IBMPlexSansArabic-700", family: "Plex Arabic", weight: 700 },
-] as const satisfies { name: keyof typeof FONT_ASSETS; family: string; weight: number }[];
+  { name: "Inter-500", family: "Inter", weight: 500, scalePercent: 100 },
+  { name: "Inter-700", family: "Inter", weight: 700, scalePercent: 100 },
+  { name: "IBMPlexSansArabic-500", family: "Plex Arabic", weight: 500, scalePercent: 115 },
+  { name: "IBMPlexSansArabic-700", family: "Plex Arabic", weight: 700, scalePercent: 115 },
+] as const satisfies ReportFont[];
 
 export type ReportAssets = {
-  fonts: readonly { family: string; weight: number; base64: string }[];
+  fonts: readonly (ReportFont & { base64: string })[];
   /** JPEG data as base64. An incident whose photo could not be read has no entry. */
   photosByIncidentId: ReadonlyMap<string, string>;
 };

@@ -34,7 +34,7 @@ export function formatNearbyTime(report: Report, instant: Instant, referenceAt: 
 
 export function formatEventDates(report: Report): string {
   const { startAt, endAt, timeZone } = report.event;
-  return report.t("cues.timeRange", {
+  return report.t("print.page.dateRange", {
     start: report.formatters.formatDateTime(startAt, timeZone, "full"),
     end: formatNearbyTime(report, endAt, startAt),
   });

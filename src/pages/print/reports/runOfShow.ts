@@ -1,8 +1,8 @@
 import type { Cue } from "../../../domain/cue/cue";
 import { filterCuesByOwner } from "../../../domain/cue/cueOwners";
 import { formatDuration } from "../../../i18n/formatDuration";
-import { listCueDays, renderDayRows } from "./cueRows";
-import { renderBadge, renderNotes, renderRow, renderTable } from "./elements";
+import { listCueDays, renderDayTables } from "./dayTables";
+import { renderBadge, renderNotes, renderRow } from "./elements";
 import { html, isolateText, type Html, type HtmlContent } from "./html";
 import type { Report } from "./report";
 import { renderSuppliers } from "./suppliers";
@@ -32,5 +32,5 @@ export function renderRunOfShow(report: Report): HtmlContent {
   }
 
   const days = listCueDays(report, filterCuesByOwner(report.cues, report.owner));
-  return [renderTable(columns, renderDayRows(columns, days, renderCue)), renderSuppliers(report)];
+  return [renderDayTables(columns, days, renderCue), renderSuppliers(report)];
 }

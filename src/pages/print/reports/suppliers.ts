@@ -21,7 +21,7 @@ export function renderSuppliers(report: Report): HtmlContent {
   if (suppliers.length === 0) return undefined;
   const columns = [
     { label: t("print.page.supplier") },
-    { label: t("budget.editor.category"), widthPercent: 22 },
+    { label: t("contacts.editor.category"), widthPercent: 22 },
     { label: t("print.page.contact"), widthPercent: 24 },
     { label: t("print.page.phone"), widthPercent: 23, isNumeric: true },
   ];

@@ -1,8 +1,8 @@
 import { computeActualTiming, type ActualTiming } from "../../../domain/cue/actualTiming";
 import type { Cue } from "../../../domain/cue/cue";
 import { formatDuration } from "../../../i18n/formatDuration";
-import { listCueDays, renderDayRows } from "./cueRows";
-import { renderBadge, renderRow, renderSection, renderTable } from "./elements";
+import { listCueDays, renderDayTables } from "./dayTables";
+import { renderBadge, renderRow, renderSection } from "./elements";
 import { html, isolateText, type Html } from "./html";
 import type { Report } from "./report";
 import { formatNearbyTime } from "./reportTexts";
@@ -50,6 +50,6 @@ export function renderTiming(report: Report): Html {
   }
 
   const originalCues = report.cues.map((cue) => ({ ...cue, plannedAt: cue.originalPlannedAt }));
-  const rows = renderDayRows(columns, listCueDays(report, originalCues), renderCue);
-  return renderSection(t("print.page.timing"), renderTable(columns, rows));
+  const tables = renderDayTables(columns, listCueDays(report, originalCues), renderCue);
+  return renderSection(t("print.page.timing"), tables);
 }

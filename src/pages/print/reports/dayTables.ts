@@ -1,8 +1,8 @@
 import type { Cue } from "../../../domain/cue/cue";
 import { groupByDay } from "../../../domain/cue/cueDays";
 import { toLocalDate } from "../../../domain/time/zonedTime";
-import { renderGroupRow, type Column } from "./elements";
-import type { Html, HtmlContent } from "./html";
+import { renderTable, type Column } from "./elements";
+import type { Html } from "./html";
 import type { Report } from "./report";
 
 type LabelledDay = { label?: string; cues: Cue[] };
@@ -21,13 +21,11 @@ export function listCueDays({ event, formatters }: Report, cues: readonly Cue[])
   }));
 }
 
-export function renderDayRows(
+/** One table for each day, so that every page names its day. */
+export function renderDayTables(
   columns: readonly Column[],
   days: readonly LabelledDay[],
   renderCue: (cue: Cue) => Html,
-): HtmlContent {
-  return days.map(({ label, cues }) => [
-    label !== undefined && renderGroupRow(columns, label),
-    cues.map(renderCue),
-  ]);
+): Html[] {
+  return days.map(({ label, cues }) => renderTable(columns, cues.map(renderCue), label));
 }
