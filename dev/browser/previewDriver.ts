@@ -2,7 +2,7 @@ import type { Locator, Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 import type { Language } from "../../src/domain/settings/language";
 import { createI18n } from "../../src/i18n/createI18n";
-import { createFormatters } from "../../src/i18n/formatters";
+import { createFormatters, type Formatters } from "../../src/i18n/formatters";
 import type { RootStackParams } from "../../src/routes/routeParams";
 import type { SampleName } from "../samples/sampleNames";
 
@@ -20,8 +20,11 @@ type Role = Parameters<Page["getByRole"]>[0];
 export type PreviewDriver = {
   page: Page;
   t: TFunction;
+  formatters: Formatters;
   /** The last visible match, because sheets and dialogs come last. A string matches the start of the name. */
   findControl(name: string | RegExp, role?: Role): Locator;
+  findInput(label: string): Locator;
+  findText(text: string): Locator;
   pressControl(name: string | RegExp, role?: Role): Promise<void>;
   fillField(label: string, text: string): Promise<void>;
   /** Sets a DateTimeField from "2027-10-16" or "2027-10-16T19:00". */
@@ -40,17 +43,10 @@ function toPrefixPattern(name: string | RegExp): RegExp {
     : name;
 }
 
-export async function openPreview(
-  page: Page,
-  baseUrl: string,
-  query: PreviewQuery,
-): Promise<PreviewDriver> {
-  const { t } = createI18n(createFormatters(query.language, "arab"));
-  const parameters = Object.entries(query).flatMap(([name, value]) =>
-    value === undefined ? [] : [[name, String(value)]],
-  );
-  await page.goto(`${baseUrl}/?${new URLSearchParams(parameters)}`, { timeout: 300_000 });
-  await page.getByRole("heading").first().waitFor({ timeout: 120_000 });
+/** Drives a page that already shows the preview in `language`. */
+export function createPreviewDriver(page: Page, language: Language): PreviewDriver {
+  const formatters = createFormatters(language, "arab");
+  const { t } = createI18n(formatters);
 
   function findControl(name: string | RegExp, role: Role = "button"): Locator {
     return page.getByRole(role, { name: toPrefixPattern(name) }).last();
@@ -73,7 +69,10 @@ export async function openPreview(
   return {
     page,
     t,
+    formatters,
     findControl,
+    findInput,
+    findText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).last(),
     pressControl: (name, role) => findControl(name, role).click(),
     fillField: (label, text) => findInput(label).fill(text),
     async setDateTime(label, value) {
@@ -100,4 +99,17 @@ export async function openPreview(
         { name, params: params as object | undefined },
       ),
   };
+}
+
+export async function openPreview(
+  page: Page,
+  baseUrl: string,
+  query: PreviewQuery,
+): Promise<PreviewDriver> {
+  const parameters = Object.entries(query).flatMap(([name, value]) =>
+    value === undefined ? [] : [[name, String(value)]],
+  );
+  await page.goto(`${baseUrl}/?${new URLSearchParams(parameters)}`, { timeout: 300_000 });
+  await page.getByRole("heading").first().waitFor({ timeout: 120_000 });
+  return createPreviewDriver(page, query.language);
 }
