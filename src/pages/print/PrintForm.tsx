@@ -37,7 +37,7 @@ export function PrintForm({ event, initialKind }: Props): ReactNode {
         <ReportPicker records={records} value={kind} onChange={setKind} />
         {isReportEmpty(records, options) && <EmptyReportBanner eventId={event.id} kind={kind} />}
         <FormSection>
-          <AppText tone="neutral">{t(`print.reports.${kind}.hint`)}</AppText>
+          <AppText variant="secondary">{t(`print.reports.${kind}.hint`)}</AppText>
           {owners.length > 0 && (
             <OwnerField
               cues={records.cues}

@@ -33,6 +33,7 @@ export function useShareReport(records: ReportRecords, options: ReportOptions): 
   }
 
   async function sharePdf(): Promise<void> {
+    if (pdfStatus === "preparing") return;
     setPdfStatus("preparing");
     try {
       const report = createReport();

@@ -87,8 +87,9 @@ function renderTotalledTable(
 ): HtmlContent {
   const { t, budgetLines } = report;
   const totalCells = [t("print.page.total"), ...renderAmountCells(report, budgetLines)];
+  const table = renderTable(columns, [rows, renderRow(columns, totalCells, "total")]);
   return [
-    renderTable(columns, [rows, renderRow(columns, totalCells, "total")]),
+    html`<div class="amounts">${table}</div>`,
     budgetLines.some(({ actualMinor }) => actualMinor === undefined) &&
       html`<p class="detail footnote">${t("print.page.varianceNote")}</p>`,
   ];

@@ -29,7 +29,7 @@ h3 { font-size: 10.5pt; }
 section { margin-top: 18pt; }
 .unbroken { break-inside: avoid; }
 .detail, .notes { color: ${palette.secondaryText}; font-size: 8.5pt; font-weight: 500; }
-.notes bdi { display: inline-block; white-space: pre-wrap; }
+.notes bdi { white-space: pre-wrap; }
 .duration { display: inline-block; margin-inline-start: 7pt; }
 .footnote { margin-top: 6pt; break-before: avoid; }
 .badge { display: inline-block; padding: 1pt 6pt; border-radius: 8pt; font-size: 7.5pt; font-weight: 700; }
@@ -44,6 +44,8 @@ td { border-bottom: 0.5pt solid ${palette.divider}; }
 time, .numeric { font-variant-numeric: tabular-nums; }
 /* Digits run left to right in Arabic too, so figures align on the right in every language. */
 .numeric { text-align: right; }
+.amounts table { table-layout: auto; }
+.amounts .numeric { white-space: nowrap; }
 .group { break-after: avoid; }
 .group td { background: ${palette.field}; font-weight: 700; }
 .total { break-before: avoid; }
