@@ -76,9 +76,10 @@ export function renderDetail(content: HtmlContent): HtmlContent {
   return content !== undefined && content !== false && html`<p class="detail">${content}</p>`;
 }
 
-/** The user's multi-line text, with its line breaks. */
+/** The user's multi-line text. Each line has its own direction. */
 export function renderNotes(text: string | undefined): HtmlContent {
-  return text !== undefined && html`<p class="notes"><bdi>${text}</bdi></p>`;
+  const lines = text?.split(/\r?\n/).map((line) => html`<bdi>${line}</bdi><br />`);
+  return lines && html`<p class="notes">${lines}</p>`;
 }
 
 /** Formatters.joinFacts, with each fact isolated. */

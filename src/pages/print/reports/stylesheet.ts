@@ -29,7 +29,6 @@ h3 { font-size: 10.5pt; }
 section { margin-top: 18pt; }
 .unbroken { break-inside: avoid; }
 .detail, .notes { color: ${palette.secondaryText}; font-size: 8.5pt; font-weight: 500; }
-.notes bdi { white-space: pre-wrap; }
 .duration { display: inline-block; margin-inline-start: 7pt; }
 .footnote { margin-top: 6pt; break-before: avoid; }
 .badge { display: inline-block; padding: 1pt 6pt; border-radius: 8pt; font-size: 7.5pt; font-weight: 700; }
