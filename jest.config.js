@@ -16,8 +16,6 @@ const ES_MODULE_PACKAGES = [
   "react-redux",
   "immer",
   "color",
-  "jschardet",
-  "read-excel-file",
 ];
 
 const sharedOptions = {

@@ -1,5 +1,5 @@
 import { strFromU8, strToU8 } from "fflate";
-import sumBy from "lodash/sumBy";
+import { concatBytes } from "../src/domain/concatBytes";
 import type { FileSystem } from "../src/domain/ports/fileSystem";
 
 const ATTACHMENT_DIRECTORY_URI = "file:///documents/attachments/";
@@ -20,16 +20,6 @@ export type FakeFileSystem = FileSystem & {
 /** The preview prefixes a URI with "blob:…#" so that the browser can display it. */
 function toFileKey(uri: string): string {
   return uri.startsWith("blob:") ? uri.slice(uri.indexOf("#") + 1) : uri;
-}
-
-function concatBytes(parts: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(sumBy(parts, "length"));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
 }
 
 export function createFakeFileSystem(files: Map<string, Uint8Array> = new Map()): FakeFileSystem {

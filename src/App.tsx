@@ -5,6 +5,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 import { ToastHost } from "./components/toast/ToastHost";
+import { TouchShieldProvider } from "./components/TouchShield";
 import type { Services } from "./domain/ports/services";
 import { ServicesContext } from "./hooks/useServices";
 import { LanguageProvider } from "./i18n/LanguageProvider";
@@ -24,8 +25,10 @@ export function App({ services }: { services: Services }): ReactNode {
               <LanguageProvider>
                 <AppThemeProvider>
                   <ThemedStatusBar />
-                  <AppNavigation />
-                  <ToastHost />
+                  <TouchShieldProvider>
+                    <AppNavigation />
+                    <ToastHost />
+                  </TouchShieldProvider>
                 </AppThemeProvider>
               </LanguageProvider>
             </Provider>

@@ -2,8 +2,8 @@ import { buildEvent } from "../dev/samples/builders";
 import { IMPORT_LISTS } from "../src/domain/import/importLists";
 import { planImport } from "../src/domain/import/importPlan";
 import { openTable } from "../src/domain/import/openTable";
-import { ignoreProgress } from "../src/domain/import/progress";
 import { createImportOptions } from "../src/domain/import/readList";
+import { ignoreProgress } from "../src/domain/progress";
 
 /** Plans the import of text or bytes into the default event: 16 October 2027, 19:00 to 02:00 in Paris. */
 export async function planTable(kind, source, overrides = {}) {

@@ -1,7 +1,7 @@
 import range from "lodash/range";
 import type { Contact } from "../../src/domain/contact/contact";
 import type { AgencyEvent } from "../../src/domain/event/event";
-import { addMinutes, type Instant } from "../../src/domain/time/zonedTime";
+import { MINUTES_PER_DAY, addMinutes, type Instant } from "../../src/domain/time/zonedTime";
 import type { RecordsByType } from "../../src/domain/workspace/entities";
 import {
   buildBudgetLine,
@@ -25,7 +25,6 @@ const SIZES = {
 
 export type WorkspaceSize = keyof typeof SIZES;
 
-const MINUTES_PER_DAY = 1_440;
 const REFERENCE_GUEST_COUNT = 160;
 const EVENT_KINDS = ["Gala", "Summit", "Launch", "Awards", "مؤتمر", "发布会"];
 const CATEGORIES = ["Catering", "Venue", "Technical", "Staff", "Decoration", "Printing"];

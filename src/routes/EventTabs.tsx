@@ -1,21 +1,17 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { createElement, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { AgencyEvent } from "../domain/event/event";
+import { BudgetTab } from "../pages/budget/BudgetTab";
+import { ChecklistsTab } from "../pages/checklists/ChecklistsTab";
+import { DayJTab } from "../pages/dayJ/DayJTab";
+import { DocumentsTab } from "../pages/documents/DocumentsTab";
+import { OverviewTab } from "../pages/events/OverviewTab";
+import { TasksTab } from "../pages/tasks/TasksTab";
 import type { EventTabName } from "./routeParams";
-import { SCREEN_LOADERS } from "./screens";
 import { EventTabBar, type TabRequest } from "./tabBar/EventTabBar";
 
 const Tabs = createBottomTabNavigator<Record<EventTabName, undefined>>();
-
-const TAB_NAMES: readonly EventTabName[] = [
-  "Overview",
-  "Tasks",
-  "Checklists",
-  "Budget",
-  "Documents",
-  "DayJ",
-];
 
 type Props = { event: AgencyEvent; tabRequest?: TabRequest };
 
@@ -28,16 +24,18 @@ export function EventTabs({ event, tabRequest }: Props): ReactNode {
       screenOptions={{ headerShown: false, tabBarPosition: "top", sceneStyle: styles.scene }}
       tabBar={(props) => <EventTabBar {...props} tabRequest={tabRequest} />}
     >
-      {TAB_NAMES.map((name) => {
-        const loadTab = SCREEN_LOADERS.eventTabs[name];
-        return (
-          loadTab && (
-            <Tabs.Screen key={name} name={name}>
-              {() => createElement(loadTab(), { key: event.id, event })}
-            </Tabs.Screen>
-          )
-        );
-      })}
+      <Tabs.Screen name="Overview">
+        {() => <OverviewTab key={event.id} event={event} />}
+      </Tabs.Screen>
+      <Tabs.Screen name="Tasks">{() => <TasksTab key={event.id} event={event} />}</Tabs.Screen>
+      <Tabs.Screen name="Checklists">
+        {() => <ChecklistsTab key={event.id} event={event} />}
+      </Tabs.Screen>
+      <Tabs.Screen name="Budget">{() => <BudgetTab key={event.id} event={event} />}</Tabs.Screen>
+      <Tabs.Screen name="Documents">
+        {() => <DocumentsTab key={event.id} event={event} />}
+      </Tabs.Screen>
+      <Tabs.Screen name="DayJ">{() => <DayJTab key={event.id} event={event} />}</Tabs.Screen>
     </Tabs.Navigator>
   );
 }

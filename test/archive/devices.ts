@@ -8,12 +8,12 @@ import { buildDoorListContent, buildEventContent } from "../../src/domain/archiv
 import { readBackup } from "../../src/domain/archive/readArchive";
 import { saveArchive } from "../../src/domain/archive/saveArchive";
 import { listAttachmentNames } from "../../src/domain/workspace/attachments";
-import { selectEventRecords } from "../../src/redux/selectors/archiveSelectors";
+import { selectEventWithContacts } from "../../src/redux/selectors/archiveSelectors";
 import { createBackup, restoreBackup } from "../../src/redux/thunks/backupThunks";
 import { importEventFile, openEventFile } from "../../src/redux/thunks/eventFileThunks";
 import { createTestStore } from "../createTestStore";
 
-export async function ignoreProgress() {}
+async function ignoreProgress() {}
 
 /** A store with its attachments on disk. A file holds its own name, unless `contents` has it. */
 export async function createDevice(records = {}, contents = {}) {
@@ -63,12 +63,12 @@ async function writeContent({ services }, content) {
 }
 
 export function exportEvent(device, options = {}) {
-  const records = selectEventRecords(device.getWorkspace(), DEFAULT_EVENT_ID);
+  const records = selectEventWithContacts(device.getWorkspace(), DEFAULT_EVENT_ID);
   return writeContent(device, buildEventContent(records, options));
 }
 
 export function exportDoorList(device) {
-  const { events, guests } = selectEventRecords(device.getWorkspace(), DEFAULT_EVENT_ID);
+  const { events, guests } = selectEventWithContacts(device.getWorkspace(), DEFAULT_EVENT_ID);
   return writeContent(device, buildDoorListContent(events[0], guests));
 }
 

@@ -5,6 +5,7 @@ import { Modal, Portal, ThemeProvider } from "react-native-paper";
 import { useAppTheme, type AppTheme } from "../../theme/appTheme";
 import { AppText } from "../AppText";
 import { Button, type ButtonVariant } from "../Button";
+import { useTouchShieldOnUnmount } from "../TouchShield";
 
 export type DialogRequest<Value> = {
   title: string;
@@ -75,6 +76,7 @@ function DialogCard({
 }: DialogCardProps): ReactNode {
   const { t } = useTranslation();
   const { palette } = useAppTheme();
+  useTouchShieldOnUnmount();
   return (
     <Modal
       visible

@@ -2,9 +2,10 @@ import { StatusBar } from "expo-status-bar";
 import ArrowLeft2 from "iconsax-react-nativejs/dist/cjs/ArrowLeft2";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useBackButton } from "../../hooks/useBackButton";
 import { AppThemeProvider } from "../../theme/AppThemeProvider";
 import { defineStyles } from "../../theme/defineStyles";
 import { GUTTER } from "../../theme/layout";
@@ -19,14 +20,8 @@ export function MediaOverlay({ title, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useEffect(() => Keyboard.dismiss(), []);
+  useBackButton(onClose);
 
   return (
     <Portal>

@@ -4,12 +4,14 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
+import { useBackButton } from "../../hooks/useBackButton";
 import { defineStyles } from "../../theme/defineStyles";
 import { FORM_MAX_WIDTH } from "../../theme/layout";
 import { AppText } from "../AppText";
+import { useTouchShieldOnUnmount } from "../TouchShield";
 import { IsInSheetContext } from "./IsInSheetContext";
 
 type Props = {
@@ -38,13 +40,8 @@ export function SheetFrame({
   // A toast draws above sheets, where its Undo button would cover their controls.
   useEffect(() => Toast.hide(), []);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackButton(onClose);
+  useTouchShieldOnUnmount();
 
   function renderBackdrop(backdropProps: BottomSheetBackdropProps): ReactNode {
     return (

@@ -1,4 +1,5 @@
 import { strFromU8 } from "fflate";
+import { concatBytes } from "../concatBytes";
 import type { FileReader } from "../ports/fileSystem";
 import { ArchiveError } from "./archiveError";
 import { MANIFEST_ENTRY_NAME, parseManifest, type Manifest } from "./manifest";
@@ -41,12 +42,7 @@ function readManifestJson(reader: FileReader, entry: ZipEntry | undefined): unkn
   if (entry === undefined || entry.size > MAX_MANIFEST_BYTES) {
     throw new ArchiveError("foreign", `the manifest must be at most ${MAX_MANIFEST_BYTES} bytes`);
   }
-  const bytes = new Uint8Array(entry.size);
-  let offset = 0;
-  for (const chunk of readVerifiedChunks(reader, entry)) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
+  const bytes = concatBytes([...readVerifiedChunks(reader, entry)]);
   try {
     return JSON.parse(strFromU8(bytes));
   } catch (error) {

@@ -1,9 +1,9 @@
 import sumBy from "lodash/sumBy";
 import type { FileSystem } from "../ports/fileSystem";
 import type { Services } from "../ports/services";
+import { createProgressCounter, type AdvanceProgress, type ReportProgress } from "../progress";
 import type { RecordsByType } from "../workspace/entities";
 import { readFileChunks } from "./fileChunks";
-import { createProgressCounter, type AdvanceProgress, type ProgressListener } from "./progress";
 import type { Archive, ArchivedAttachment } from "./readArchive";
 import { createChecksum } from "./zip/checksum";
 import { readEntryChunks } from "./zip/entryChunks";
@@ -70,10 +70,10 @@ function renameAttachments(records: RecordsByType, newNames: Map<string, string>
 export async function installAttachments(
   { fileSystem, createId }: Pick<Services, "fileSystem" | "createId">,
   { uri, records, attachments }: Archive,
-  onProgress: ProgressListener,
+  reportProgress: ReportProgress,
   commitRecords: (records: RecordsByType) => Promise<unknown>,
 ): Promise<void> {
-  const advanceProgress = createProgressCounter(sumBy(attachments, "size"), onProgress);
+  const advanceProgress = createProgressCounter(sumBy(attachments, "size"), reportProgress);
   const takenNames = new Set(fileSystem.listAttachmentNames());
   const temporaryUri = fileSystem.getCacheUri(`restore/${createId()}`);
   const createdUris = [temporaryUri];

@@ -1,4 +1,5 @@
 import { strFromU8, strToU8 } from "fflate";
+import { concatBytes } from "../concatBytes";
 import { ArchiveError } from "./archiveError";
 
 export const LINES_PER_CHUNK = 250;
@@ -14,13 +15,6 @@ export function* encodeJsonLines(values: readonly unknown[]): Generator<Uint8Arr
       .map((value) => JSON.stringify(value));
     yield strToU8(`${lines.join("\n")}\n`);
   }
-}
-
-function concatBytes(first: Uint8Array, second: Uint8Array): Uint8Array {
-  const bytes = new Uint8Array(first.length + second.length);
-  bytes.set(first);
-  bytes.set(second, first.length);
-  return bytes;
 }
 
 function checkLineSize(line: Uint8Array): void {
@@ -42,7 +36,7 @@ function parseLine(line: Uint8Array): unknown {
 export function createJsonLinesDecoder(): (chunk: Uint8Array) => unknown[] {
   let pendingBytes: Uint8Array = new Uint8Array();
   return (chunk) => {
-    const bytes = concatBytes(pendingBytes, chunk);
+    const bytes = concatBytes([pendingBytes, chunk]);
     const values: unknown[] = [];
     let start = 0;
     for (let end = bytes.indexOf(LINE_FEED); end >= 0; end = bytes.indexOf(LINE_FEED, start)) {

@@ -2,6 +2,7 @@ import groupBy from "lodash/groupBy";
 import sumBy from "lodash/sumBy";
 import { canSumBudget } from "../budget/budgetTotals";
 import type { FileReader, FileSystem } from "../ports/fileSystem";
+import { createProgressCounter, type AdvanceProgress, type ReportProgress } from "../progress";
 import {
   ENTITY_TYPES,
   type Entity,
@@ -21,7 +22,6 @@ import {
   type Manifest,
 } from "./manifest";
 import { parseRecord } from "./parseRecord";
-import { createProgressCounter, type AdvanceProgress, type ProgressListener } from "./progress";
 import { checkReferences } from "./references";
 import { readVerifiedChunks } from "./zip/entryChunks";
 import type { ZipEntry } from "./zip/zipDirectory";
@@ -95,7 +95,7 @@ function isAttachmentEntry({ name }: ZipEntry): boolean {
 async function readArchive(
   fileSystem: FileSystem,
   uri: string,
-  onProgress: ProgressListener,
+  reportProgress: ReportProgress,
   checkIndex?: (index: ArchiveIndex) => void,
 ): Promise<Archive> {
   const reader = fileSystem.openReader(uri);
@@ -106,7 +106,7 @@ async function readArchive(
     const totalUnitCount = sumBy([...entriesByName.values()], (entry) =>
       isAttachmentEntry(entry) ? entry.size : entry.size * RECORD_BYTE_WEIGHT,
     );
-    const advanceProgress = createProgressCounter(totalUnitCount, onProgress);
+    const advanceProgress = createProgressCounter(totalUnitCount, reportProgress);
 
     const sections: Partial<Record<EntityType, readonly Entity[]>> = {};
     for (const type of ENTITY_TYPES) {
@@ -145,9 +145,9 @@ function checkFreeSpace(fileSystem: FileSystem, { entriesByName }: ArchiveIndex)
 export function readBackup(
   fileSystem: FileSystem,
   uri: string,
-  onProgress: ProgressListener,
+  reportProgress: ReportProgress,
 ): Promise<Archive<BackupManifest>> {
-  return readArchive(fileSystem, uri, onProgress, (index) => {
+  return readArchive(fileSystem, uri, reportProgress, (index) => {
     const { kind } = index.manifest;
     if (kind !== "backup") {
       throw new ArchiveError("expectedBackup", `kind must be backup, received ${kind}`);
@@ -159,9 +159,9 @@ export function readBackup(
 export function readEventArchive(
   fileSystem: FileSystem,
   uri: string,
-  onProgress: ProgressListener,
+  reportProgress: ReportProgress,
 ): Promise<Archive<EventManifest>> {
-  return readArchive(fileSystem, uri, onProgress, (index) => {
+  return readArchive(fileSystem, uri, reportProgress, (index) => {
     if (index.manifest.kind === "backup") {
       throw new ArchiveError("expectedEventFile", "kind must be event or doorList, not backup");
     }
@@ -173,7 +173,7 @@ export function readEventArchive(
 export function verifyArchive(
   fileSystem: FileSystem,
   uri: string,
-  onProgress: ProgressListener,
+  reportProgress: ReportProgress,
 ): Promise<Archive> {
-  return readArchive(fileSystem, uri, onProgress);
+  return readArchive(fileSystem, uri, reportProgress);
 }

@@ -1,6 +1,6 @@
 import type { Services } from "../ports/services";
+import { scaleProgress, type ReportProgress } from "../progress";
 import type { ArchiveContent } from "./archiveContent";
-import { scaleProgress, type ProgressListener } from "./progress";
 import { verifyArchive } from "./readArchive";
 import { writeArchive } from "./writeArchive";
 
@@ -11,12 +11,16 @@ export async function saveArchive(
   services: Pick<Services, "clock" | "fileSystem">,
   uri: string,
   content: ArchiveContent,
-  onProgress: ProgressListener,
+  reportProgress: ReportProgress,
 ): Promise<SavedArchive> {
   const { fileSystem } = services;
   try {
-    await writeArchive(services, uri, content, scaleProgress(onProgress, 0, 0.5));
-    const { manifest } = await verifyArchive(fileSystem, uri, scaleProgress(onProgress, 0.5, 1));
+    await writeArchive(services, uri, content, scaleProgress(reportProgress, 0, 0.5));
+    const { manifest } = await verifyArchive(
+      fileSystem,
+      uri,
+      scaleProgress(reportProgress, 0.5, 1),
+    );
     return {
       sizeBytes: fileSystem.getFileSize(uri) ?? 0,
       missingAttachmentCount: manifest.missingAttachments.length,

@@ -2,6 +2,7 @@ import { strToU8 } from "fflate";
 import mapValues from "lodash/mapValues";
 import sumBy from "lodash/sumBy";
 import type { Services } from "../ports/services";
+import { createProgressCounter, type ReportProgress } from "../progress";
 import type { Instant } from "../time/zonedTime";
 import { ENTITY_TYPES } from "../workspace/entities";
 import { listSectionAttachments, type ArchiveContent } from "./archiveContent";
@@ -13,7 +14,6 @@ import {
   getSectionEntryName,
   MANIFEST_ENTRY_NAME,
 } from "./manifest";
-import { createProgressCounter, type ProgressListener } from "./progress";
 import { writeZip, type ZipSource } from "./zip/writeZip";
 
 type CountedSource = ZipSource & { chunkCount: number };
@@ -47,7 +47,7 @@ export async function writeArchive(
   { clock, fileSystem }: Pick<Services, "clock" | "fileSystem">,
   uri: string,
   content: ArchiveContent,
-  onProgress: ProgressListener,
+  reportProgress: ReportProgress,
 ): Promise<void> {
   const attachmentSources: CountedSource[] = [];
   const missingAttachments: string[] = [];
@@ -73,7 +73,7 @@ export async function writeArchive(
     ...listSectionSources(content),
     ...attachmentSources,
   ];
-  const advanceProgress = createProgressCounter(sumBy(sources, "chunkCount"), onProgress);
+  const advanceProgress = createProgressCounter(sumBy(sources, "chunkCount"), reportProgress);
   const writer = fileSystem.openWriter(uri);
   try {
     await writeZip(writer, sources, () => advanceProgress(1));

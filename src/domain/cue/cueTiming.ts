@@ -2,6 +2,7 @@ import max from "lodash/max";
 import min from "lodash/min";
 import type { AgencyEvent } from "../event/event";
 import {
+  MINUTES_PER_DAY,
   addDays,
   addMinutes,
   countMinutesBetween,
@@ -11,7 +12,6 @@ import {
 } from "../time/zonedTime";
 import type { Cue } from "./cue";
 
-const MINUTES_PER_DAY = 1_440;
 const LONG_GAP_MIN = 360;
 
 // Load-out follows the event's end, and belongs to the same night.

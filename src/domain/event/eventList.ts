@@ -4,12 +4,15 @@ import sortBy from "lodash/sortBy";
 import type { Contact } from "../contact/contact";
 import { memoizeByReference } from "../memoizeByReference";
 import { buildSearchKey, matchesSearchTerms, parseSearchTerms } from "../text/search";
-import { addMinutes, toLocalDate, type Instant, type LocalDate } from "../time/zonedTime";
+import {
+  MAX_DAY_LENGTH_MIN,
+  addMinutes,
+  toLocalDate,
+  type Instant,
+  type LocalDate,
+} from "../time/zonedTime";
 import type { AgencyEvent, EventStatus } from "./event";
 import { getEventDayPhase } from "./eventDay";
-
-// The event day extends at most one calendar day, of up to 25 hours, beyond startAt and endAt.
-const MAX_DAY_LENGTH_MIN = 25 * 60;
 
 const sortByStart = memoizeByReference((events: readonly AgencyEvent[]) =>
   sortBy(events, "startAt"),

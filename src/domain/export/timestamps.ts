@@ -8,8 +8,13 @@ function formatUtcOffset(offsetMinutes: number): string {
 }
 
 /** ISO 8601 with the offset of `timeZone`: "2027-10-16T19:00:00+02:00". */
-export function formatTimestamp(instant: Instant, timeZone: string): string {
-  const localTime = toLocalDateTime(instant, timeZone) + instant.slice(16, 19);
+export function formatTimestamp(
+  instant: Instant,
+  timeZone: string,
+  hasMilliseconds = false,
+): string {
+  const localTime =
+    toLocalDateTime(instant, timeZone) + instant.slice(16, hasMilliseconds ? 23 : 19);
   const offsetMinutes = (Date.parse(`${localTime}Z`) - Date.parse(instant)) / MS_PER_MINUTE;
   return localTime + formatUtcOffset(Math.round(offsetMinutes));
 }

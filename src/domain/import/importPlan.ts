@@ -2,6 +2,7 @@ import groupBy from "lodash/groupBy";
 import type { BudgetLine } from "../budget/budgetLine";
 import type { Cue } from "../cue/cue";
 import type { Guest } from "../guest/guest";
+import { scaleProgress, type ReportProgress } from "../progress";
 import { buildSearchKey } from "../text/search";
 import type { Instant } from "../time/zonedTime";
 import { budgetList, type BudgetValues } from "./budget/budgetList";
@@ -11,7 +12,6 @@ import { guestList, type GuestValues } from "./guests/guestList";
 import { matchGuests } from "./guests/matchGuests";
 import { mergeGuest } from "./guests/mergeGuest";
 import type { ImportContext, ImportKind, ListResult } from "./listDefinition";
-import { scaleProgress, type ReportProgress } from "./progress";
 import { readList, type ImportOptions } from "./readList";
 
 /** recordId is the existing record that the row matches. */

@@ -1,6 +1,6 @@
+import type { ReportProgress } from "../progress";
 import type { Language } from "../settings/language";
 import type { AgencyEvent } from "../event/event";
-import type { ReportProgress } from "./progress";
 import type { Cell, TableRow } from "./table/table";
 
 export type ImportKind = "guests" | "cues" | "budget";

@@ -1,5 +1,5 @@
+import type { ReportProgress } from "../progress";
 import type { ListDefinition } from "./listDefinition";
-import type { ReportProgress } from "./progress";
 import { readTable } from "./table/readTable";
 import type { Sheet } from "./table/table";
 import { countHeaderFields, guessTableLayout, type TableLayout } from "./tableLayout";

@@ -1,7 +1,7 @@
 import { MAX_IMPORT_ROWS } from "../limits";
+import type { ReportProgress } from "../progress";
 import { ImportError } from "./importError";
 import type { Answers, ImportContext, ListDefinition, ListResult } from "./listDefinition";
-import type { ReportProgress } from "./progress";
 import { findUnmappedFields, type TableLayout } from "./tableLayout";
 
 /** Everything that the user can change in the preview. */

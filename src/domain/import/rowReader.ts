@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from "../limits";
+import { forEachInBatches } from "../progress";
 import type { ListInput, ListResult, RowIssue, SkipReason, WarningReason } from "./listDefinition";
-import { forEachInBatches } from "./progress";
 import type { Cell, TableRow } from "./table/table";
 
 /** Reads the mapped cells of one row, and records what happens to that row. */

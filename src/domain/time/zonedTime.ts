@@ -10,6 +10,10 @@ export type LocalDateTime = string;
 export const MS_PER_SECOND = 1_000;
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
+export const MINUTES_PER_DAY = 1_440;
+
+/** A calendar day lasts 25 hours when the clocks go back. */
+export const MAX_DAY_LENGTH_MIN = 25 * 60;
 
 export function isTimeZone(name: string): boolean {
   return moment.tz.zone(name) !== null;

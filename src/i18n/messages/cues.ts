@@ -91,7 +91,7 @@ export const cues = {
     emptyHint:
       "Notez ce qui se passe et quand, de l’ouverture des portes au démontage, ou importez votre tableau.",
     reorderHint: "Maintenez une séquence pour la déplacer. Les horaires suivent.",
-    status: { running: "En cours", done: "Terminée", skipped: "Passée" },
+    status: { running: "En cours", done: "Terminée", skipped: "Sautée" },
     fixed: "Fixe",
     expected: "Vers {{time}}",
     startsIn: "dans {{duration}}",

@@ -3,8 +3,8 @@ import { useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useDialogs } from "../../components/dialog/useDialogs";
 import { ArchiveError } from "../../domain/archive/archiveError";
-import type { ProgressListener } from "../../domain/archive/progress";
 import { MAX_GUESTS_PER_EVENT } from "../../domain/limits";
+import type { ReportProgress } from "../../domain/progress";
 import { useServices } from "../../hooks/useServices";
 import { ProgressDialog } from "./ProgressDialog";
 
@@ -14,7 +14,7 @@ type ArchiveJob = {
   /** Resolves with undefined after a cancellation or a failure, which it explains in a dialog. */
   runJob<Result>(
     kind: JobKind,
-    job: (onProgress: ProgressListener) => Promise<Result>,
+    job: (reportProgress: ReportProgress) => Promise<Result>,
   ): Promise<Result | undefined>;
   isRunning: boolean;
   /** Render it anywhere: it is a portal. */
@@ -37,7 +37,7 @@ function describeFailure(kind: JobKind, error: unknown, t: TFunction): string {
 function createYieldingListener(
   signal: AbortSignal,
   showRatio: (ratio: number) => void,
-): ProgressListener {
+): ReportProgress {
   let nextYieldMs: number | undefined;
   return async (ratio) => {
     nextYieldMs ??= Date.now() + YIELD_INTERVAL_MS;

@@ -1,11 +1,10 @@
-import Trash from "iconsax-react-nativejs/dist/cjs/Trash";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { DeleteButton } from "../../components/DeleteButton";
 import { FormScreen } from "../../components/form/FormScreen";
 import { FormSection } from "../../components/form/FormSection";
 import { SupplierField } from "../../components/form/SupplierField";
 import { TextField } from "../../components/form/TextField";
-import { IconButton } from "../../components/IconButton";
 import type { BudgetLine } from "../../domain/budget/budgetLine";
 import type { AgencyEvent } from "../../domain/event/event";
 import { useCloseWhenMissing } from "../../hooks/useCloseScreen";
@@ -60,12 +59,7 @@ function BudgetLineEditor({ event, line }: { event: AgencyEvent; line?: BudgetLi
       submitLabel={t("budget.editor.save")}
       headerActions={
         line && (
-          <IconButton
-            icon={Trash}
-            tone="danger"
-            label={t("budget.editor.delete")}
-            onPress={() => deleteLine(line.id)}
-          />
+          <DeleteButton label={t("budget.editor.delete")} onPress={() => deleteLine(line.id)} />
         )
       }
     >

@@ -1,4 +1,3 @@
-import More from "iconsax-react-nativejs/dist/cjs/More";
 import TickCircle from "iconsax-react-nativejs/dist/cjs/TickCircle";
 import truncate from "lodash/truncate";
 import type { ReactNode } from "react";
@@ -6,9 +5,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Badge } from "../../components/Badge";
-import { IconButton } from "../../components/IconButton";
 import { IconTile } from "../../components/IconTile";
 import { Row } from "../../components/list/Row";
+import { RowMenuButton } from "../../components/list/RowMenuButton";
 import type { AgencyEvent } from "../../domain/event/event";
 import type { Guest } from "../../domain/guest/guest";
 import { getInitials } from "../../domain/guest/initials";
@@ -61,15 +60,7 @@ export function GuestRow({ event, guestId, onCheckIn, onShowDetails }: Props): R
         )
       }
       trailing={time && <Badge label={time} tone="success" />}
-      trailingControl={
-        <IconButton
-          icon={More}
-          fill="none"
-          tone="neutral"
-          label={t("common.moreFor", { name: guest.name })}
-          onPress={() => onShowDetails(guestId)}
-        />
-      }
+      trailingControl={<RowMenuButton name={guest.name} onPress={() => onShowDetails(guestId)} />}
       onPress={() => onCheckIn(guest)}
       onLongPress={() => onShowDetails(guestId)}
     />

@@ -1,11 +1,10 @@
-import More from "iconsax-react-nativejs/dist/cjs/More";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useReorderableDrag } from "react-native-reorderable-list";
 import { CheckMark } from "../../components/Checkbox";
-import { IconButton } from "../../components/IconButton";
 import { Row } from "../../components/list/Row";
 import { GroupedRow } from "../../components/list/RowGroup";
+import { RowMenuButton } from "../../components/list/RowMenuButton";
 import { MenuSheet } from "../../components/sheet/MenuSheet";
 import { PromptSheet } from "../../components/sheet/PromptSheet";
 import { useCommit } from "../../hooks/useCommit";
@@ -40,15 +39,7 @@ export function ChecklistItemRow(position: ItemPosition): ReactNode {
         title={item.label}
         titleTone={item.checked ? "neutral" : undefined}
         leading={<CheckMark isChecked={item.checked} />}
-        trailingControl={
-          <IconButton
-            icon={More}
-            fill="none"
-            tone="neutral"
-            label={t("common.moreFor", { name: item.label })}
-            onPress={() => setOpenSheet("menu")}
-          />
-        }
+        trailingControl={<RowMenuButton name={item.label} onPress={() => setOpenSheet("menu")} />}
         onPress={toggleChecked}
         onLongPress={() => {
           haptics.play("selection");

@@ -15,7 +15,7 @@ import type { AgencyEvent } from "../../domain/event/event";
 import { useCueCommands } from "../cues/useCueCommands";
 import { DelaySheet } from "./DelaySheet";
 import { useShowCommands } from "./useShowCommands";
-import { DOUBLE_TAP_WINDOW_MS, useSingleTap } from "./useSingleTap";
+import { useSingleTap } from "./useSingleTap";
 
 // Bounds the height of the Start button. The list shows the whole title.
 const MAX_BUTTON_TITLE_LENGTH = 32;
@@ -31,7 +31,6 @@ export function ConsoleControls({ event, cues, toastOffset }: Props): ReactNode 
   const { startCue, finishCue, skipCue } = useCueCommands(event, toastOffset);
   const { completeEvent } = useShowCommands(event.id, toastOffset);
   const [isDelayOpen, setIsDelayOpen] = useState(false);
-  const [isLocked, setIsLocked] = useState(false);
   const { cueToStart, cueToFinish, cueToSkip, canDelay, canComplete } = getAllowedCueActions(
     event,
     cues,
@@ -41,13 +40,6 @@ export function ConsoleControls({ event, cues, toastOffset }: Props): ReactNode 
   const pressMain = useSingleTap(() => (cueToStart ? startCue(cueToStart) : completeEvent()));
   const pressDone = useSingleTap(() => cueToFinish && finishCue(cueToFinish));
   const pressSkip = useSingleTap(() => cueToSkip && skipCue(cueToSkip));
-
-  // The sheet's buttons lie over these, so the second tap of a double tap would land here.
-  function closeDelaySheet(): void {
-    setIsDelayOpen(false);
-    setIsLocked(true);
-    setTimeout(() => setIsLocked(false), DOUBLE_TAP_WINDOW_MS);
-  }
 
   function getMainButtonProps(): { label: string; icon?: Icon; isDisabled?: boolean } {
     if (cueToStart) {
@@ -65,7 +57,7 @@ export function ConsoleControls({ event, cues, toastOffset }: Props): ReactNode 
   ] as const;
 
   return (
-    <View style={[styles.controls, isLocked && styles.locked]}>
+    <View style={styles.controls}>
       <View style={styles.line}>
         {secondaryButtons.map(({ name, icon, ...buttonProps }) => (
           <Button
@@ -80,7 +72,12 @@ export function ConsoleControls({ event, cues, toastOffset }: Props): ReactNode 
       </View>
       <Button {...getMainButtonProps()} onPress={pressMain} />
       {isDelayOpen && (
-        <DelaySheet event={event} cues={cues} toastOffset={toastOffset} onClose={closeDelaySheet} />
+        <DelaySheet
+          event={event}
+          cues={cues}
+          toastOffset={toastOffset}
+          onClose={() => setIsDelayOpen(false)}
+        />
       )}
     </View>
   );
@@ -88,7 +85,6 @@ export function ConsoleControls({ event, cues, toastOffset }: Props): ReactNode 
 
 const styles = StyleSheet.create({
   controls: { gap: 8 },
-  locked: { pointerEvents: "none" },
   line: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   secondary: { flexGrow: 1, minWidth: "24%", minHeight: 48, paddingHorizontal: 6 },
 });

@@ -107,6 +107,15 @@ describe("the controls", () => {
     expect(await readStatuses()).toEqual(expectedStatuses);
   });
 
+  test("the screen takes no touch just after the Delay sheet closes", async () => {
+    await openConsole();
+    await pressControl("Delay");
+    await pressControl("+15 min");
+    expect(screen.getByTestId("touchShield")).toBeOnTheScreen();
+    act(() => jest.advanceTimersByTime(350));
+    expect(screen.queryByTestId("touchShield")).toBeNull();
+  });
+
   test("a second Skip after a second acts on the next cue", async () => {
     const { readStatuses } = await openConsole();
     await pressControl("Skip");

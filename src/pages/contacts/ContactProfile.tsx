@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import Add from "iconsax-react-nativejs/dist/cjs/Add";
 import Calendar from "iconsax-react-nativejs/dist/cjs/Calendar";
 import Edit2 from "iconsax-react-nativejs/dist/cjs/Edit2";
-import Trash from "iconsax-react-nativejs/dist/cjs/Trash";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
+import { DeleteButton } from "../../components/DeleteButton";
 import { EmptyState } from "../../components/EmptyState";
 import { IconButton } from "../../components/IconButton";
 import { GroupedList } from "../../components/list/GroupedList";
@@ -76,7 +76,7 @@ export function ContactProfile({
         onBack={onBack}
       >
         <IconButton icon={Edit2} label={t(`contacts.${kind}.edit`)} onPress={openEditor} />
-        <IconButton icon={Trash} label={t("contacts.deletion.action")} onPress={confirmDeletion} />
+        <DeleteButton label={t("contacts.deletion.action")} onPress={confirmDeletion} />
       </ScreenHeader>
       <GroupedList<DuePayment | AgencyEvent>
         header={summary}

@@ -1,10 +1,9 @@
-import Trash from "iconsax-react-nativejs/dist/cjs/Trash";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { DeleteButton } from "../../components/DeleteButton";
 import { FormScreen } from "../../components/form/FormScreen";
 import { FormSection } from "../../components/form/FormSection";
 import { TextField } from "../../components/form/TextField";
-import { IconButton } from "../../components/IconButton";
 import type { Cue } from "../../domain/cue/cue";
 import type { AgencyEvent } from "../../domain/event/event";
 import { useCloseScreen, useCloseWhenMissing } from "../../hooks/useCloseScreen";
@@ -37,14 +36,7 @@ function CueEditor({ event, cue }: { event: AgencyEvent; cue?: Cue }): ReactNode
       subtitle={event.name}
       submitLabel={t("cues.editor.save")}
       headerActions={
-        cue && (
-          <IconButton
-            icon={Trash}
-            tone="danger"
-            label={t("cues.editor.delete")}
-            onPress={() => deleteCue(cue)}
-          />
-        )
+        cue && <DeleteButton label={t("cues.editor.delete")} onPress={() => deleteCue(cue)} />
       }
     >
       <FormSection>

@@ -1,11 +1,10 @@
-import More from "iconsax-react-nativejs/dist/cjs/More";
 import { startTransition, useOptimistic, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import ReorderableList, { useReorderableDrag } from "react-native-reorderable-list";
 import { AppText } from "../../components/AppText";
-import { IconButton } from "../../components/IconButton";
 import { GroupedRow } from "../../components/list/RowGroup";
+import { RowMenuButton } from "../../components/list/RowMenuButton";
 import { SectionHeader } from "../../components/list/SectionHeader";
 import { useBottomClearance } from "../../components/screen/useBottomClearance";
 import { showToast } from "../../components/toast/showToast";
@@ -127,15 +126,7 @@ function DraggableCue({
           onAccessibilityAction={({ nativeEvent }) =>
             onMoveBy(nativeEvent.actionName === "moveUp" ? -1 : 1)
           }
-          trailingControl={
-            <IconButton
-              icon={More}
-              fill="none"
-              tone="neutral"
-              label={t("common.moreFor", { name: entry.cue.title })}
-              onPress={onOpenMenu}
-            />
-          }
+          trailingControl={<RowMenuButton name={entry.cue.title} onPress={onOpenMenu} />}
         />
       </GroupedRow>
     </View>

@@ -1,8 +1,7 @@
-import More from "iconsax-react-nativejs/dist/cjs/More";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { IconButton } from "../../components/IconButton";
 import { Row } from "../../components/list/Row";
+import { RowMenuButton } from "../../components/list/RowMenuButton";
 import type { EventDocument } from "../../domain/document/document";
 import { useServices } from "../../hooks/useServices";
 import { formatFileSize } from "../../i18n/formatFileSize";
@@ -35,15 +34,7 @@ export function DocumentRow({ document, timeZone, onPress, onMenuPress }: Props)
           category={document.category}
         />
       }
-      trailingControl={
-        <IconButton
-          icon={More}
-          fill="none"
-          tone="neutral"
-          label={t("common.moreFor", { name: document.title })}
-          onPress={onMenuPress}
-        />
-      }
+      trailingControl={<RowMenuButton name={document.title} onPress={onMenuPress} />}
       onPress={onPress}
       onLongPress={onMenuPress}
     />

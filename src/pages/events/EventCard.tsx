@@ -1,9 +1,8 @@
-import More from "iconsax-react-nativejs/dist/cjs/More";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../components/AppText";
-import { IconButton } from "../../components/IconButton";
+import { RowMenuButton } from "../../components/list/RowMenuButton";
 import { ProgressBar } from "../../components/progress/ProgressBar";
 import type { MenuItem } from "../../components/sheet/MenuSheet";
 import { Touchable } from "../../components/Touchable";
@@ -100,13 +99,7 @@ export function EventCard({
       </Touchable>
       {onOpenMenu && (
         <View style={styles.menuButton}>
-          <IconButton
-            icon={More}
-            fill="none"
-            tone="neutral"
-            label={t("common.moreFor", { name })}
-            onPress={onOpenMenu}
-          />
+          <RowMenuButton name={name} onPress={onOpenMenu} />
         </View>
       )}
     </View>

@@ -1,4 +1,4 @@
-import type { ReportProgress } from "../../domain/import/progress";
+import type { ReportProgress } from "../../domain/progress";
 
 const PAINT_INTERVAL_MS = 80;
 

@@ -1,13 +1,12 @@
-import Trash from "iconsax-react-nativejs/dist/cjs/Trash";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { DeleteButton } from "../../components/DeleteButton";
 import { useDialogs } from "../../components/dialog/useDialogs";
 import { DateTimeField } from "../../components/form/DateTimeField";
 import { FormScreen } from "../../components/form/FormScreen";
 import { FormSection } from "../../components/form/FormSection";
 import { SupplierField } from "../../components/form/SupplierField";
 import { TextField } from "../../components/form/TextField";
-import { IconButton } from "../../components/IconButton";
 import type { AgencyEvent } from "../../domain/event/event";
 import type { Incident } from "../../domain/incident/incident";
 import { useCloseScreen, useCloseWhenMissing } from "../../hooks/useCloseScreen";
@@ -120,5 +119,5 @@ function DeleteIncidentButton({ incident }: { incident: Incident }): ReactNode {
     await commit(deleteIncident({ eventId: incident.eventId, incidentId: incident.id }));
   }
 
-  return <IconButton icon={Trash} label={t("incidents.delete.action")} onPress={confirmDeletion} />;
+  return <DeleteButton label={t("incidents.delete.action")} onPress={confirmDeletion} />;
 }

@@ -1,14 +1,13 @@
 import { Image } from "expo-image";
 import Camera from "iconsax-react-nativejs/dist/cjs/Camera";
 import Gallery from "iconsax-react-nativejs/dist/cjs/Gallery";
-import Trash from "iconsax-react-nativejs/dist/cjs/Trash";
 import noop from "lodash/noop";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../../components/Button";
+import { DeleteButton } from "../../components/DeleteButton";
 import { Field } from "../../components/form/Field";
-import { IconButton } from "../../components/IconButton";
 import { CameraCapture } from "../../components/photo/CameraCapture";
 import { PhotoViewer } from "../../components/photo/PhotoViewer";
 import { Touchable } from "../../components/Touchable";
@@ -56,12 +55,7 @@ export function PhotoField({
             <Image source={{ uri }} accessibilityLabel="" cachePolicy="none" style={styles.photo} />
           </Touchable>
           <View style={styles.remove}>
-            <IconButton
-              icon={Trash}
-              tone="danger"
-              label={t("incidents.photo.remove")}
-              onPress={() => onChange(undefined)}
-            />
+            <DeleteButton label={t("incidents.photo.remove")} onPress={() => onChange(undefined)} />
           </View>
         </View>
       )}

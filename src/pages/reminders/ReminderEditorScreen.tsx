@@ -1,15 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import PauseCircle from "iconsax-react-nativejs/dist/cjs/PauseCircle";
-import Trash from "iconsax-react-nativejs/dist/cjs/Trash";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
+import { DeleteButton } from "../../components/DeleteButton";
 import { DateTimeField } from "../../components/form/DateTimeField";
 import { FormScreen } from "../../components/form/FormScreen";
 import { FormSection } from "../../components/form/FormSection";
 import { TextField } from "../../components/form/TextField";
-import { IconButton } from "../../components/IconButton";
 import type { Reminder } from "../../domain/reminder/reminder";
 import { getReminderStatus, isReminderPaused } from "../../domain/reminder/reminderStatus";
 import { toInstant } from "../../domain/time/zonedTime";
@@ -61,9 +60,7 @@ function ReminderEditor({ reminder, initialIds }: Props): ReactNode {
       submitLabel={t("reminders.editor.save")}
       headerActions={
         reminder && (
-          <IconButton
-            icon={Trash}
-            tone="danger"
+          <DeleteButton
             label={t("reminders.editor.delete")}
             onPress={() => deleteReminder(reminder)}
           />

@@ -1,7 +1,6 @@
 import type { TFunction } from "i18next";
+import { MINUTES_PER_DAY } from "../../domain/time/zonedTime";
 import { formatDuration } from "../../i18n/formatDuration";
-
-const MINUTES_PER_DAY = 1440;
 
 /** "On time", "30 min before" or "2 days before". */
 export function formatLeadTime(leadMin: number, t: TFunction): string {

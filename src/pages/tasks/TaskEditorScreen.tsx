@@ -1,14 +1,13 @@
-import Trash from "iconsax-react-nativejs/dist/cjs/Trash";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "../../components/AppText";
 import { Chip, ChipWrap } from "../../components/Chip";
+import { DeleteButton } from "../../components/DeleteButton";
 import { FormScreen } from "../../components/form/FormScreen";
 import { FormSection } from "../../components/form/FormSection";
 import { SupplierField } from "../../components/form/SupplierField";
 import { SwitchField } from "../../components/form/SwitchField";
 import { TextField } from "../../components/form/TextField";
-import { IconButton } from "../../components/IconButton";
 import type { AgencyEvent } from "../../domain/event/event";
 import type { Task } from "../../domain/task/task";
 import { listAssignees } from "../../domain/task/taskAssignees";
@@ -51,14 +50,7 @@ function TaskEditor({ event, task }: { event: AgencyEvent; task?: Task }): React
       subtitle={event.name}
       submitLabel={t("tasks.editor.save")}
       headerActions={
-        task && (
-          <IconButton
-            icon={Trash}
-            tone="danger"
-            label={t("tasks.editor.delete")}
-            onPress={() => removeTask(task)}
-          />
-        )
+        task && <DeleteButton label={t("tasks.editor.delete")} onPress={() => removeTask(task)} />
       }
     >
       <FormSection>

@@ -156,7 +156,9 @@ export function createWorkspaceRepository(
   }
 
   async function erase(): Promise<Workspace> {
-    await save(createEmptyWorkspace());
+    // The empty index keeps an interrupted erase readable. Full storage refuses it, and must still be erased.
+    await save(createEmptyWorkspace()).catch(() => storage.multiRemove([INDEX_KEY]));
+    await scanKeys();
     await deleteObsoleteChunks();
     await storage.multiRemove([INDEX_KEY]);
     storageState = "empty";

@@ -8,7 +8,7 @@ const wrapEvent = memoizeByReference((event: AgencyEvent) => [event]);
 const NO_EVENTS: readonly AgencyEvent[] = [];
 
 /** One event, its records and every contact. Each array keeps its reference, but the object is new. */
-export function selectEventRecords(workspace: Workspace, eventId: string): RecordsByType {
+export function selectEventWithContacts(workspace: Workspace, eventId: string): RecordsByType {
   const entries = ENTITY_TYPES.map((type) => [type, getRecords(workspace, type, eventId)]);
   const event = findRecord(workspace, "events", eventId);
   return {

@@ -10,11 +10,13 @@ import {
   type ReminderTarget,
 } from "../../domain/reminder/reminderStatus";
 import { isReminderPending } from "../../domain/reminder/reminderTiming";
-import { addMinutes, toLocalDate, type Instant } from "../../domain/time/zonedTime";
+import {
+  MAX_DAY_LENGTH_MIN,
+  addMinutes,
+  toLocalDate,
+  type Instant,
+} from "../../domain/time/zonedTime";
 import { findRecord, getRecords, type Workspace } from "../workspace/workspace";
-
-// A calendar day lasts at most 25 hours, so all of today lies this close to now.
-const MAX_DAY_LENGTH_MIN = 25 * 60;
 
 const sortByFireAt = memoizeByReference((reminders: readonly Reminder[]) =>
   sortBy(reminders, "fireAt"),

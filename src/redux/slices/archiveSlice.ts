@@ -8,7 +8,7 @@ import type { Contact } from "../../domain/contact/contact";
 import type { AgencyEvent } from "../../domain/event/event";
 import type { Instant } from "../../domain/time/zonedTime";
 import { EVENT_ENTITY_TYPES, type WorkspaceData } from "../../domain/workspace/entities";
-import { selectEventRecords } from "../selectors/archiveSelectors";
+import { selectEventWithContacts } from "../selectors/archiveSelectors";
 import { checkEventFile } from "../workspace/checkEventFile";
 import { createWorkspaceSlice } from "../workspace/createWorkspaceSlice";
 import { linkSupplier } from "../workspace/linkSupplier";
@@ -45,7 +45,7 @@ function putEvent(draft: Workspace, event: AgencyEvent, sections: Sections): voi
 }
 
 function mergeIntoEvent(draft: Workspace, event: AgencyEvent, file: EventFile): void {
-  const plan = planMerge(event, selectEventRecords(draft, event.id), file);
+  const plan = planMerge(event, selectEventWithContacts(draft, event.id), file);
   putRecords(draft, "guests", listChangedRecords(plan.guests));
   putRecords(draft, "cues", listChangedRecords(plan.cues));
   putRecords(draft, "incidents", listChangedRecords(plan.incidents));
@@ -70,7 +70,12 @@ export const archiveSlice = createWorkspaceSlice("archive", {
     if (event === undefined) {
       putEvent(draft, file.event, file.sections);
     } else if (mode === "replace" && file.kind === "event") {
-      const replacement = planReplacement(event, selectEventRecords(draft, event.id), file, now);
+      const replacement = planReplacement(
+        event,
+        selectEventWithContacts(draft, event.id),
+        file,
+        now,
+      );
       putEvent(draft, replacement.event, replacement.sections);
     } else {
       mergeIntoEvent(draft, event, file);

@@ -5,9 +5,9 @@ import {
   ARCHIVE_MIME_TYPE,
   type BackupManifest,
 } from "../../domain/archive/manifest";
-import type { ProgressListener } from "../../domain/archive/progress";
 import type { Archive } from "../../domain/archive/readArchive";
 import { saveArchive, type SavedArchive } from "../../domain/archive/saveArchive";
+import type { ReportProgress } from "../../domain/progress";
 import { toLocalDateTime, type Instant } from "../../domain/time/zonedTime";
 import { restoreWorkspace } from "../slices/archiveSlice";
 import { updateSettings } from "../slices/settingsSlice";
@@ -28,7 +28,7 @@ function formatBackupName(now: Instant, timeZone: string): string {
 /** Sets lastBackupAt only once the file is complete and verified. */
 export function createBackup(
   directoryUri: string,
-  onProgress: ProgressListener,
+  reportProgress: ReportProgress,
 ): AppThunk<Promise<SavedBackup>> {
   return async (dispatch, getState, { services }) => {
     const { clock, fileSystem, localization } = services;
@@ -36,7 +36,7 @@ export function createBackup(
     const content = buildBackupContent(getWorkspaceData(getState().workspace), now);
     const fileName = formatBackupName(now, localization.getDeviceLocale().timeZone);
     const uri = fileSystem.createFile(directoryUri, fileName, ARCHIVE_MIME_TYPE);
-    const savedArchive = await saveArchive(services, uri, content, onProgress);
+    const savedArchive = await saveArchive(services, uri, content, reportProgress);
     // The file is a valid backup even when storage is too full to record its date.
     await dispatch(commitWorkspace(updateSettings({ lastBackupAt: now }))).catch(console.warn);
     return { ...savedArchive, fileName };
@@ -46,11 +46,11 @@ export function createBackup(
 /** All or nothing: the files are in place before the commit, and the old ones go after it. */
 export function restoreBackup(
   backup: Archive<BackupManifest>,
-  onProgress: ProgressListener,
+  reportProgress: ReportProgress,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     const { settings } = backup.manifest;
-    await installAttachments(services, backup, onProgress, (records) =>
+    await installAttachments(services, backup, reportProgress, (records) =>
       dispatch(commitWorkspace(restoreWorkspace({ ...records, settings }))),
     );
     // The commit does not know the files of a workspace that was unreadable.

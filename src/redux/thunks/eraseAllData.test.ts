@@ -46,6 +46,13 @@ test("empties storage, files, caches and notifications", async () => {
   expect(listRemains(services)).toEqual([]);
 });
 
+test("empties storage that is too full to write to", async () => {
+  const { erase, services } = await createUsedStore();
+  services.storage.isFull = true;
+  await erase();
+  expect(listRemains(services)).toEqual([]);
+});
+
 test("empties the state", async () => {
   const { erase, getData } = await createUsedStore();
   await erase();
@@ -53,16 +60,13 @@ test("empties the state", async () => {
 });
 
 // The writes are the empty index, the removal of three chunks and the removal of the index.
-test.each([0, 1, 2, 3, 4])(
-  "rejects and matches storage when write %d fails",
-  async (failingIndex) => {
-    const { erase, services, getData } = await createUsedStore();
-    let writeIndex = 0;
-    services.storage.onBeforeWrite = () => void (writeIndex++ === failingIndex && failWrite());
-    await expect(erase()).rejects.toThrow("write failed");
-    expect(getData()).toEqual((await launchStore(services)).getData());
-  },
-);
+test.each([1, 2, 3, 4])("rejects and matches storage when write %d fails", async (failingIndex) => {
+  const { erase, services, getData } = await createUsedStore();
+  let writeIndex = 0;
+  services.storage.onBeforeWrite = () => void (writeIndex++ === failingIndex && failWrite());
+  await expect(erase()).rejects.toThrow("write failed");
+  expect(getData()).toEqual((await launchStore(services)).getData());
+});
 
 test("keeps the files when the records could not be erased", async () => {
   const { erase, services } = await createUsedStore();

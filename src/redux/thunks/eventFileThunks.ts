@@ -8,14 +8,14 @@ import {
   previewMerge,
   type MergePreview,
 } from "../../domain/archive/planMerge";
-import type { ProgressListener } from "../../domain/archive/progress";
 import {
   readEventArchive,
   type Archive,
   type ArchivedAttachment,
 } from "../../domain/archive/readArchive";
 import { saveArchive } from "../../domain/archive/saveArchive";
-import { selectEventRecords } from "../selectors/archiveSelectors";
+import type { ReportProgress } from "../../domain/progress";
+import { selectEventWithContacts } from "../selectors/archiveSelectors";
 import { applyEventFile, type ImportMode } from "../slices/archiveSlice";
 import type { AppThunk } from "../store";
 import { checkEventFile } from "../workspace/checkEventFile";
@@ -26,11 +26,11 @@ import { commitWorkspace } from "./commitWorkspace";
 export function shareEventFile(
   content: ArchiveContent,
   fileName: string,
-  onProgress: ProgressListener,
+  reportProgress: ReportProgress,
 ): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { services }) => {
     const uri = services.fileSystem.getCacheUri(`shared/${services.createId()}/${fileName}`);
-    await saveArchive(services, uri, content, onProgress);
+    await saveArchive(services, uri, content, reportProgress);
     await services.sharing.shareFiles([{ uri, mimeType: ARCHIVE_MIME_TYPE }]);
   };
 }
@@ -45,16 +45,16 @@ export type OpenedEventFile = {
 /** Validates the file, alone and against the workspace. Changes nothing. */
 export function openEventFile(
   uri: string,
-  onProgress: ProgressListener,
+  reportProgress: ReportProgress,
 ): AppThunk<Promise<OpenedEventFile>> {
   return async (_dispatch, getState, { services }) => {
-    const archive = await readEventArchive(services.fileSystem, uri, onProgress);
+    const archive = await readEventArchive(services.fileSystem, uri, reportProgress);
     const { workspace } = getState();
     const file = createEventFile(archive.manifest, archive.records, workspace.settings.currency);
     checkEventFile(workspace, file);
     const event = findRecord(workspace, "events", file.event.id);
     const mergePreview =
-      event && previewMerge(event, selectEventRecords(workspace, event.id), file);
+      event && previewMerge(event, selectEventWithContacts(workspace, event.id), file);
     return { archive, file, mergePreview };
   };
 }
@@ -67,7 +67,7 @@ function listRequiredAttachments(
 ): readonly ArchivedAttachment[] {
   const event = findRecord(workspace, "events", file.event.id);
   if (event === undefined || mode === "replace") return archive.attachments;
-  const plan = planMerge(event, selectEventRecords(workspace, event.id), file);
+  const plan = planMerge(event, selectEventWithContacts(workspace, event.id), file);
   const photoNames = listSectionAttachments({ incidents: listChangedRecords(plan.incidents) });
   return archive.attachments.filter(({ fileName }) => photoNames.includes(fileName));
 }
@@ -76,13 +76,13 @@ function listRequiredAttachments(
 export function importEventFile(
   openedFile: OpenedEventFile,
   mode: ImportMode,
-  onProgress: ProgressListener,
+  reportProgress: ReportProgress,
 ): AppThunk<Promise<void>> {
   return (dispatch, getState, { services }) => {
     const { workspace } = getState();
     const { archive } = openedFile;
     const attachments = listRequiredAttachments(workspace, openedFile, mode);
-    return installAttachments(services, { ...archive, attachments }, onProgress, (records) => {
+    return installAttachments(services, { ...archive, attachments }, reportProgress, (records) => {
       const file = createEventFile(archive.manifest, records, workspace.settings.currency);
       const now = services.clock.getNow();
       return dispatch(commitWorkspace(applyEventFile({ file, mode, now })));

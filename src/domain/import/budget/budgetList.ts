@@ -3,7 +3,7 @@ import type { BudgetLine } from "../../budget/budgetLine";
 import { MAX_AMOUNT_MINOR } from "../../limits";
 import { getFractionDigits } from "../../money/currency";
 import { getDecimalSeparator } from "../../money/decimalText";
-import { parseAmount } from "../../money/parseAmount";
+import { isAmbiguousAmount, parseAmount } from "../../money/parseAmount";
 import type { Language } from "../../settings/language";
 import type {
   ImportEntry,
@@ -33,8 +33,7 @@ type BudgetInput = ListInput<BudgetField>;
 // parseAmount takes the decimal separator from a language.
 const LANGUAGE_BY_SEPARATOR = { point: "en", comma: "fr" } as const;
 
-// "1,250" reads two ways. "12,5" and "1.250,00" show the table's decimal separator.
-const AMBIGUOUS_AMOUNT = /^\D*[1-9]\d{0,2}[.,]\d{3}\D*$/;
+// "12,5" and "1.250,00" show the table's decimal separator.
 const DECIMAL_AMOUNT = /\d([.,])\d\d?\D*$/;
 
 // The accounting format writes zero as a dash beside the currency symbol.
@@ -45,7 +44,7 @@ function resolveAmountLanguage(input: BudgetInput): { language: Language; questi
   const textCells = listCells(input, ["planned", "actual"]).filter(
     ({ cell }) => typeof cell === "string",
   );
-  const example = textCells.find(({ cell }) => AMBIGUOUS_AMOUNT.test(String(cell)));
+  const example = textCells.find(({ cell }) => isAmbiguousAmount(String(cell)));
   if (example === undefined) return { language: input.language, questions: [] };
 
   const separators = new Set(

@@ -1,6 +1,7 @@
 import isEqual from "lodash/isEqual";
 import sortBy from "lodash/sortBy";
 import type { Cue } from "../../cue/cue";
+import { forEachInBatches, scaleProgress, type ReportProgress } from "../../progress";
 import { countMinutesBetween, toLocalDate, type LocalDate } from "../../time/zonedTime";
 import type {
   ImportEntry,
@@ -9,7 +10,6 @@ import type {
   ListResult,
   Question,
 } from "../listDefinition";
-import { forEachInBatches, scaleProgress, type ReportProgress } from "../progress";
 import { listCells, visitRows, type RowLog, type RowReader } from "../rowReader";
 import { parseDate, resolveDateOrder } from "../values/parseDate";
 import { detectDurationUnit, isDurationAmbiguous } from "../values/parseDuration";
@@ -83,15 +83,15 @@ async function readTimedRows(
   return { timedRows, log };
 }
 
-async function placeCues(
+async function scheduleCues(
   timedRows: readonly TimedRow[],
   { event }: CueInput,
   isTwelveHour: boolean,
   reportProgress: ReportProgress,
 ): Promise<(CueSlot | null)[]> {
-  const placeCue = createCueTimeline(event, isTwelveHour);
+  const scheduleCue = createCueTimeline(event, isTwelveHour);
   const slots: (CueSlot | null)[] = [];
-  await forEachInBatches(timedRows, reportProgress, ({ times }) => slots.push(placeCue(times)));
+  await forEachInBatches(timedRows, reportProgress, ({ times }) => slots.push(scheduleCue(times)));
   return slots;
 }
 
@@ -100,7 +100,7 @@ async function resolveSlots(
   timedRows: readonly TimedRow[],
   input: CueInput,
 ): Promise<{ slots: (CueSlot | null)[]; question?: Question }> {
-  const slots = await placeCues(
+  const slots = await scheduleCues(
     timedRows,
     input,
     false,
@@ -111,7 +111,7 @@ async function resolveSlots(
   );
   if (notations.has("hours24") || !notations.has("bare")) return { slots };
 
-  const twelveHourSlots = await placeCues(
+  const twelveHourSlots = await scheduleCues(
     timedRows,
     input,
     true,

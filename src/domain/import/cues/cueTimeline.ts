@@ -2,13 +2,14 @@ import clamp from "lodash/clamp";
 import { MAX_CUE_DURATION_MIN } from "../../cue/cue";
 import type { AgencyEvent } from "../../event/event";
 import {
+  MINUTES_PER_DAY,
   addMinutes,
   countMinutesBetween,
   toLocalDate,
   type Instant,
   type LocalDate,
 } from "../../time/zonedTime";
-import { MINUTES_PER_DAY, MINUTES_PER_HALF_DAY, type ClockTime } from "../values/parseClockTime";
+import { MINUTES_PER_HALF_DAY, type ClockTime } from "../values/parseClockTime";
 import {
   convertDateToWallMinutes,
   convertInstantToWallMinutes,
@@ -28,7 +29,7 @@ export type CueTimes = {
 export type CueSlot = { plannedAt: Instant; durationMin?: number };
 
 /** Returns the slot of each row in turn, or null for a row that ends before it starts. */
-export type PlaceCue = (times: CueTimes) => CueSlot | null;
+export type ScheduleCue = (times: CueTimes) => CueSlot | null;
 
 // Parallel and unsorted rows step back a little. A larger step back has passed midnight.
 const MAX_STEP_BACK_MIN = 6 * 60;
@@ -51,7 +52,7 @@ function getMidnight(wallMinutes: WallMinutes): WallMinutes {
 export function createCueTimeline(
   { startAt, endAt, timeZone }: Pick<AgencyEvent, "startAt" | "endAt" | "timeZone">,
   isTwelveHour: boolean,
-): PlaceCue {
+): ScheduleCue {
   const eventDate = toLocalDate(startAt, timeZone);
   const eventStart = convertInstantToWallMinutes(startAt, timeZone);
   const eventEnd = convertInstantToWallMinutes(endAt, timeZone);

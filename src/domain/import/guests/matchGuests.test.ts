@@ -1,5 +1,5 @@
 import { buildGuest } from "../../../../dev/samples/builders";
-import { ignoreProgress } from "../progress";
+import { ignoreProgress } from "../../progress";
 import { matchGuests } from "./matchGuests";
 
 /** Returns, for each row, the index of its guest, or -1 for a new guest. */

@@ -1,7 +1,7 @@
 import findLastIndex from "lodash/findLastIndex";
 import type { Guest } from "../../guest/guest";
+import { forEachInBatches, scaleProgress, type ReportProgress } from "../../progress";
 import { normalizeSearchText } from "../../text/search";
-import { forEachInBatches, scaleProgress, type ReportProgress } from "../progress";
 import { collapseWhitespace, isPlaceholder } from "../rowReader";
 import type { GuestValues } from "./guestList";
 

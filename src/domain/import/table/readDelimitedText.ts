@@ -1,6 +1,6 @@
 import Papa, { type Parser, type ParseResult } from "papaparse";
+import type { ReportProgress } from "../../progress";
 import { ImportError } from "../importError";
-import type { ReportProgress } from "../progress";
 import { detectDelimiter, type CountHeaderFields } from "./detectDelimiter";
 import { hasContent, MAX_SHEET_ROWS, normalizeCellText, type TableRow } from "./table";
 

@@ -1,6 +1,6 @@
 import { MAX_IMPORT_BYTES } from "../../limits";
+import type { ReportProgress } from "../../progress";
 import { ImportError } from "../importError";
-import type { ReportProgress } from "../progress";
 import { decodeText } from "./decodeText";
 import type { CountHeaderFields } from "./detectDelimiter";
 import { detectFileFormat } from "./detectFileFormat";

@@ -1,9 +1,9 @@
 import { zipSync } from "fflate";
 import maxBy from "lodash/maxBy";
 import readXlsxFile from "read-excel-file/universal";
+import { scaleProgress, type ReportProgress } from "../../progress";
 import { MS_PER_DAY, MS_PER_MINUTE, MS_PER_SECOND } from "../../time/zonedTime";
 import { ImportError } from "../importError";
-import { scaleProgress, type ReportProgress } from "../progress";
 import { splitWorksheets } from "./splitWorksheets";
 import { hasContent, normalizeCellText, type Cell, type Sheet, type TableRow } from "./table";
 import { checkWorkbookDirectory, unpackWorkbook } from "./unpackWorkbook";

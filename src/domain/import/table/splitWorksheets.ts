@@ -4,7 +4,7 @@
  * handed over as several short ones of the same name.
  */
 import { strFromU8, strToU8 } from "fflate";
-import type { ReportProgress } from "../progress";
+import type { ReportProgress } from "../../progress";
 
 /** The files of a workbook, by path. */
 export type WorkbookParts = Record<string, Uint8Array>;

@@ -1,8 +1,8 @@
 import { strFromU8, Unzip, UnzipInflate, unzipSync, type UnzipFile } from "fflate";
 import mapValues from "lodash/mapValues";
-import sumBy from "lodash/sumBy";
+import { concatBytes } from "../../concatBytes";
+import type { ReportProgress } from "../../progress";
 import { ImportError, MAX_UNPACKED_BYTES } from "../importError";
-import type { ReportProgress } from "../progress";
 import { WORKBOOK_PATH, type WorkbookParts } from "./splitWorksheets";
 import { MAX_SHEET_ROWS } from "./table";
 
@@ -30,16 +30,6 @@ export function checkWorkbookDirectory(bytes: Uint8Array): void {
   });
   if (declaredByteCount > MAX_UNPACKED_BYTES) throw new ImportError("workbookTooLarge");
   if (!hasWorkbookPart) throw new ImportError("unsupportedFormat");
-}
-
-function concatChunks(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(sumBy(chunks, "length"));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 /** Inflates the XML parts slice by slice, and stops as soon as a limit is exceeded. */
@@ -78,5 +68,5 @@ export async function unpackWorkbook(
     unzip.push(bytes.subarray(offset, offset + SLICE_BYTES), offset + SLICE_BYTES >= bytes.length);
     if (failure) throw failure;
   }
-  return mapValues(chunksByPath, concatChunks);
+  return mapValues(chunksByPath, concatBytes);
 }

@@ -1,7 +1,7 @@
+import { MINUTES_PER_DAY } from "../../time/zonedTime";
 import type { Cell } from "../table/table";
 import { normalizeValueText } from "./normalizeValueText";
 
-export const MINUTES_PER_DAY = 1_440;
 export const MINUTES_PER_HALF_DAY = 720;
 
 export type ClockTime = {
