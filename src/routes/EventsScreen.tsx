@@ -34,7 +34,8 @@ export function EventsScreen(): ReactNode {
             onOpenEvent={openEvent}
           />
         }
-        detail={isTablet && hasEvents ? <EventPane eventId={selectedEventId} /> : null}
+        detail={<EventPane eventId={selectedEventId} />}
+        isSplit={isTablet && hasEvents}
       />
     </Screen>
   );

@@ -1,19 +1,23 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { defineStyles } from "../../theme/defineStyles";
+import { RetainedPane } from "./RetainedPane";
 
 type Props = {
   list: ReactNode;
-  /** Null shows the list alone. The list stays mounted either way, so rotating keeps its state. */
   detail: ReactNode;
+  /** False shows the list alone. Both panes keep their state when it changes. */
+  isSplit: boolean;
 };
 
-export function SplitView({ list, detail }: Props): ReactNode {
+export function SplitView({ list, detail, isSplit }: Props): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.split}>
-      <View style={detail === null ? styles.wide : styles.sidebar}>{list}</View>
-      {detail !== null && <View style={styles.wide}>{detail}</View>}
+      <View style={isSplit ? styles.sidebar : styles.wide}>{list}</View>
+      <RetainedPane isVisible={isSplit} style={styles.wide}>
+        {detail}
+      </RetainedPane>
     </View>
   );
 }

@@ -1,36 +1,30 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { GroupedList } from "../../components/list/GroupedList";
 import { SectionHeader } from "../../components/list/SectionHeader";
+import { RetainedPane } from "../../components/screen/RetainedPane";
 import type { AgencyEvent } from "../../domain/event/event";
 import { defineStyles } from "../../theme/defineStyles";
-import { GUTTER, TABLET_MIN_WIDTH } from "../../theme/layout";
+import { GUTTER } from "../../theme/layout";
 import { CheckInPanel } from "../checkIn/CheckInPanel";
 import { IncidentRow } from "../incidents/IncidentRow";
 import { useIncidentSection } from "./useIncidentSection";
 
 type Props = { event: AgencyEvent; isVisible: boolean; toastOffset?: number };
 
-/**
- * Check-in and incidents, beside the cues on a tablet. Once shown it stays mounted, so that a
- * rotation to a narrow window and back keeps the typed search.
- */
+/** Check-in and incidents, beside the cues on a tablet. */
 export function ConsoleSidePane({ event, isVisible, toastOffset }: Props): ReactNode {
   const styles = useStyles();
-  const [wasVisible, setWasVisible] = useState(isVisible);
-  if (isVisible && !wasVisible) setWasVisible(true);
-  if (!wasVisible) return null;
-
   return (
-    <View aria-hidden={!isVisible} style={isVisible ? styles.pane : styles.hiddenPane}>
+    <RetainedPane isVisible={isVisible} style={styles.pane}>
       <View style={styles.checkIn}>
         <CheckInPanel event={event} toastOffset={toastOffset} />
       </View>
       <IncidentPanel event={event} />
-    </View>
+    </RetainedPane>
   );
 }
 
@@ -59,14 +53,6 @@ function IncidentPanel({ event }: { event: AgencyEvent }): ReactNode {
 
 const useStyles = defineStyles((palette) => ({
   pane: { flex: 1, borderStartWidth: 1, borderStartColor: palette.divider },
-  // The pane keeps a size, because a virtualized list needs one to choose its rows.
-  hiddenPane: {
-    position: "absolute",
-    width: TABLET_MIN_WIDTH / 2,
-    height: "100%",
-    opacity: 0,
-    pointerEvents: "none",
-  },
   checkIn: { flex: 2 },
   incidents: { flex: 1, borderTopWidth: 1, borderTopColor: palette.divider },
   incidentHeader: { paddingHorizontal: GUTTER },

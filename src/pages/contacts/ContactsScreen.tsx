@@ -58,7 +58,8 @@ export function ContactsScreen(): ReactNode {
     <Screen>
       <SplitView
         list={<ContactList selectedId={isTablet ? selectedId : undefined} onOpen={openContact} />}
-        detail={isTablet ? detail : null}
+        detail={detail}
+        isSplit={isTablet}
       />
     </Screen>
   );
