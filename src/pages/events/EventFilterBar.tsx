@@ -6,7 +6,7 @@ import { SearchBox } from "../../components/form/SearchBox";
 import { Toolbar } from "../../components/screen/Toolbar";
 import { OptionSheet } from "../../components/sheet/OptionSheet";
 import { EVENT_STATUSES, type AgencyEvent, type EventStatus } from "../../domain/event/event";
-import { useContactOptions } from "./ContactFields";
+import { useContactOptions } from "../contacts/ContactField";
 
 export type EventFilter = { query: string; status?: EventStatus; clientId?: string };
 

@@ -5,7 +5,6 @@ import { Chip, ChipWrap } from "../../components/Chip";
 import { DeleteButton } from "../../components/DeleteButton";
 import { FormScreen } from "../../components/form/FormScreen";
 import { FormSection } from "../../components/form/FormSection";
-import { SupplierField } from "../../components/form/SupplierField";
 import { SwitchField } from "../../components/form/SwitchField";
 import { TextField } from "../../components/form/TextField";
 import type { AgencyEvent } from "../../domain/event/event";
@@ -17,6 +16,7 @@ import { useFormatters } from "../../i18n/LanguageProvider";
 import { useRecord, useRecords } from "../../redux/hooks";
 import { deleteTask } from "../../redux/slices/tasksSlice";
 import type { StackScreenProps } from "../../routes/routeParams";
+import { SupplierField } from "../contacts/SupplierField";
 import { OffsetField } from "./OffsetField";
 import { useTaskForm } from "./useTaskForm";
 
