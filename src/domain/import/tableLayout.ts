@@ -81,6 +81,13 @@ export function findUnmappedFields(
   );
 }
 
+/** Returns the non-empty headers of the columns that no field reads. */
+export function listIgnoredHeaders({ sheet, headerRowIndex, mapping }: TableLayout): Cell[] {
+  const mappedIndexes = Object.values(mapping);
+  const headers = sheet.rows[headerRowIndex]?.cells ?? [];
+  return headers.filter((header, index) => header !== "" && !mappedIndexes.includes(index));
+}
+
 /** Chooses the sheet whose header names the most fields, and the first one on a tie. */
 export function guessTableLayout(list: ListDefinition, sheets: readonly Sheet[]): TableLayout {
   const layout = maxBy(

@@ -7,6 +7,7 @@ import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { IconTile } from "../../components/IconTile";
 import { Stat, StatRow } from "../../components/Stat";
+import { listIgnoredHeaders } from "../../domain/import/tableLayout";
 import { useFormatters } from "../../i18n/LanguageProvider";
 import { defineStyles } from "../../theme/defineStyles";
 import { getFieldLabel } from "./getFieldLabel";
@@ -14,7 +15,7 @@ import type { ImportPreview } from "./useImportSession";
 
 type Props = { preview: ImportPreview; removedCount: number };
 
-/** The source, the fields found in it, and what the import will change. */
+/** The source, the fields found in it, the columns left out, and what the import will change. */
 export function SummaryCard({ preview, removedCount }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -22,6 +23,7 @@ export function SummaryCard({ preview, removedCount }: Props): ReactNode {
   const { sheet, mapping } = preview.options.layout;
   const { counts } = preview.plan;
   const mappedFields = sortBy(Object.keys(mapping), (field) => mapping[field]);
+  const ignoredHeaders = listIgnoredHeaders(preview.options.layout).map(String);
   return (
     <Card isSummary style={styles.card}>
       <View style={styles.source}>
@@ -33,6 +35,11 @@ export function SummaryCard({ preview, removedCount }: Props): ReactNode {
           {mappedFields.length > 0 && (
             <AppText variant="secondary">
               {joinFacts(...mappedFields.map((field) => getFieldLabel(field, t)))}
+            </AppText>
+          )}
+          {ignoredHeaders.length > 0 && (
+            <AppText variant="secondary" tone="warning" numberOfLines={2}>
+              {t("imports.columns.ignored", { headers: joinFacts(...ignoredHeaders) })}
             </AppText>
           )}
         </View>
