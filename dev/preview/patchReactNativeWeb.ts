@@ -41,6 +41,8 @@ styleSheet.textContent = `
   [class*="fdjqy7"] { text-align: start !important; }
   /* FlashList mounts every row under display: none, which a phone never applies to a covered screen. */
   [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
+  /* A phone detaches an inactive tab. A browser only moves it behind the active one, which is transparent. */
+  [style*="z-index: -1"] > [aria-hidden="true"] { visibility: hidden; }
   input, textarea { outline: none; }
 `;
 document.head.append(styleSheet);
