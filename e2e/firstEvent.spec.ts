@@ -51,6 +51,7 @@ test("a first event is planned, run and found again after a restart", async ({ i
 
   await test.step("ticking a task moves the dashboard's progress", async () => {
     await openEventTab(app, "Tasks");
+    await expect(findText("Maison Verlaine")).toBeHidden();
     await addTask(app, "Confirm the menu", 7);
     await addTask(app, "Brief the crew", 0);
     await pressControl("Confirm the menu", "checkbox");

@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { createWorkbook } from "../dev/samples/createWorkbook";
 import { captureFile, readStoredData, setClock } from "./support/device";
-import { addWalkIn, importFile, scanTicket } from "./support/eventDay";
+import { addWalkIn, chooseImportFile, scanTicket, submitImport } from "./support/eventDay";
 import { test } from "./support/fixtures";
 import { generateGuestList } from "./support/guestLists";
 import { chooseMenuItem, goBack, openEventTab, openMainTab } from "./support/navigation";
@@ -70,8 +70,8 @@ test("in Arabic, a Kuwait conference is planned from New York and run on two pho
   await test.step("4,000 guests are imported and sent to the second phone", async () => {
     await openEventTab(plannerPhone, "DayJ");
     await pressControl(t("cues.dayJ.importGuests"));
-    const file = { name: "الضيوف.xlsx", content: GUEST_WORKBOOK, rowCount: 4000 };
-    await importFile(plannerPhone, "guests", file);
+    await chooseImportFile(plannerPhone, "الضيوف.xlsx", GUEST_WORKBOOK);
+    await submitImport(plannerPhone, "guests", 4000);
     await openDoor(plannerPhone);
     await openEventFile(doorPhone, await shareDoorList(plannerPhone));
     await goBack(plannerPhone);

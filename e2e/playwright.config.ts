@@ -7,6 +7,7 @@ export default defineConfig({
   globalSetup: "./startPreviewServer.ts",
   outputDir: path.join(OUTPUT_DIRECTORY, "e2e"),
   reporter: "list",
+  workers: 2,
   timeout: 300_000,
   expect: { timeout: 20_000 },
   use: {

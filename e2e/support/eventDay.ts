@@ -10,7 +10,7 @@ export async function addCue(app, title, durationMin) {
   await submitForm(app, t("cues.editor.save"));
 }
 
-/** The console ignores a repeated tap, and any tap after a delay, for this much real time. */
+/** Start, Done and Skip ignore a second tap within DOUBLE_TAP_WINDOW_MS of real time. */
 export function waitForDoubleTapWindow({ page }) {
   // The page's own timer queue orders this timeout after the console's.
   return page.evaluate(
@@ -40,14 +40,12 @@ export async function pasteGuests(app, names) {
   await submitImport(app, "guests", names.length);
 }
 
-/** On the import screen. */
-export async function importFile(app, kind, { name, content, rowCount }) {
-  await app.queueFile(name, content);
-  await app.pressControl(app.t("imports.source.chooseFile"));
-  await submitImport(app, kind, rowCount);
+export async function chooseImportFile({ pressControl, queueFile, t }, fileName, content) {
+  await queueFile(fileName, content);
+  await pressControl(t("imports.source.chooseFile"));
 }
 
-async function submitImport({ findText, pressControl, t }, kind, count) {
+export async function submitImport({ findText, pressControl, t }, kind, count) {
   await pressControl(t(`imports.${kind}.submit`, { count }));
   await expect(findText(t("imports.done.new", { count }))).toBeVisible();
 }

@@ -2,11 +2,10 @@ import { expect } from "@playwright/test";
 import { getTimeZoneName } from "../../src/i18n/timeZoneNames";
 import { searchOption, submitForm } from "./navigation";
 
-async function addContactInline(app, kind, { company, phone }) {
+/** `labelKey` is "singular" or "plural", as the field chooses one contact or several. */
+async function addContactInline(app, kind, labelKey, { company, phone }) {
   const { fillField, pressControl, t } = app;
-  await pressControl(
-    `${t(kind === "client" ? "contacts.client.singular" : "contacts.supplier.plural")}:`,
-  );
+  await pressControl(`${t(`contacts.${kind}.${labelKey}`)}:`);
   await pressControl(t(`contacts.${kind}.new`));
   await fillField(t("contacts.editor.company"), company);
   if (phone) await fillField(t("contacts.editor.phone"), phone);
@@ -25,8 +24,10 @@ export async function fillNewEvent(app, event) {
     await searchOption(app, t("events.editor.timeZone"), zoneName);
   }
   if (event.venue) await fillField(t("events.editor.venue"), event.venue);
-  if (event.client) await addContactInline(app, "client", event.client);
-  for (const supplier of event.suppliers ?? []) await addContactInline(app, "supplier", supplier);
+  if (event.client) await addContactInline(app, "client", "singular", event.client);
+  for (const supplier of event.suppliers ?? []) {
+    await addContactInline(app, "supplier", "plural", supplier);
+  }
   if (event.guestCount) await fillField(t("events.editor.expectedGuests"), event.guestCount);
   if (event.currency) await searchOption(app, t("events.editor.currency"), event.currency);
   await pressControl(`${t("events.editor.status")}:`);
@@ -57,7 +58,8 @@ export async function applyTemplate(app, templateName, taskCount) {
 }
 
 /** With `hasDeposit`, the line gets the deposit that the editor proposes: 30%, due today. */
-export async function addBudgetLine(app, { label, planned, actual, supplier, hasDeposit }) {
+export async function addBudgetLine(app, line) {
+  const { label, planned, actual, supplier, newSupplier, hasDeposit } = line;
   const { fillField, pressControl, t } = app;
   await pressControl(t("budget.addLine"));
   await fillField(t("budget.editor.label"), label);
@@ -68,6 +70,7 @@ export async function addBudgetLine(app, { label, planned, actual, supplier, has
     await pressControl(`${t("contacts.supplier.singular")}:`);
     await pressControl(supplier, "radio");
   }
+  if (newSupplier) await addContactInline(app, "supplier", "singular", newSupplier);
   if (hasDeposit) {
     await pressControl(t("budget.payments.add"));
     await submitForm(app, t("common.done"));

@@ -1,6 +1,6 @@
 import { useRef } from "react";
 
-const DOUBLE_TAP_WINDOW_MS = 700;
+export const DOUBLE_TAP_WINDOW_MS = 700;
 
 /**
  * Returns `onPress` with the second tap of a double tap ignored. The first tap gives the button
