@@ -12,6 +12,8 @@ export type Palette = {
   divider: string;
   /** The outline of an unticked checkbox or an off switch: 3:1 on surface. */
   outline: string;
+  /** The part of a timeline that is still to come. */
+  rail: string;
   accent: string;
   onAccent: string;
   accentShadow: string;
@@ -72,6 +74,7 @@ export const LIGHT_PALETTE: Palette = {
   text: "#1C1917",
   secondaryText: "#696158",
   divider: "#E7E5E4",
+  rail: "#D6D3D1",
   outline: "#8C857E",
   tones: {
     neutral: { text: "#696158", container: "#F3F1EC" },
@@ -94,6 +97,7 @@ export const DARK_PALETTE: Palette = {
   text: "#FAFAF9",
   secondaryText: "#A8A29E",
   divider: "#3F3A36",
+  rail: "#4A443F",
   outline: "#8C857E",
   tones: {
     neutral: { text: "#A8A29E", container: "#2A2623" },
