@@ -14,6 +14,27 @@ function pressStart({ pressControl, t }: PreviewDriver): Promise<void> {
   return pressControl(t("liveConsole.controls.start", { title: "" }));
 }
 
+function fillStorage({ page }: PreviewDriver): Promise<void> {
+  return page.evaluate(() => void (cuebookPreview.services.storage.isFull = true));
+}
+
+async function startRehearsal(driver: PreviewDriver): Promise<void> {
+  await driver.openScreen("Console", GALA);
+  await pressStart(driver);
+  await driver.pressControl(driver.t("liveConsole.start.startAnyway"));
+}
+
+async function submitNewCue({
+  openScreen,
+  fillField,
+  pressControl,
+  t,
+}: PreviewDriver): Promise<void> {
+  await openScreen("CueEditor", EMPTY);
+  await fillField(t("cues.editor.title"), "Doors open");
+  await pressControl(t("cues.editor.save"));
+}
+
 /** Opens the console of the live event, then runs `arrange`. */
 function createLiveScenario(name: string, arrange?: Scenario["arrange"]): Scenario {
   return {
@@ -42,7 +63,7 @@ export const scenarios: Scenario[] = [
     pressControl(t("liveConsole.controls.done")),
   ),
   createLiveScenario("cues-console-save-failed", async (driver) => {
-    await driver.page.evaluate(() => void (cuebookPreview.services.storage.isFull = true));
+    await fillStorage(driver);
     await pressStart(driver);
   }),
   createLiveScenario("cues-delay", ({ pressControl, t }) =>
@@ -77,6 +98,39 @@ export const scenarios: Scenario[] = [
     async arrange(driver) {
       await driver.openScreen("Console", GALA);
       await pressStart(driver);
+    },
+  },
+  { name: "cues-console-rehearsal", arrange: startRehearsal },
+  {
+    name: "cues-console-rehearsed",
+    async arrange(driver) {
+      await startRehearsal(driver);
+      await driver.pressControl(driver.t("liveConsole.controls.done"));
+      await driver.pressControl(driver.t("common.back"));
+      await driver.openScreen("Console", GALA);
+    },
+  },
+  {
+    name: "cues-console-finished",
+    async arrange(driver) {
+      await submitNewCue(driver);
+      await driver.findInput(driver.t("cues.editor.title")).waitFor({ state: "hidden" });
+      await driver.openScreen("Console", EMPTY);
+      await driver.pressControl(driver.t("liveConsole.controls.skip"));
+    },
+  },
+  {
+    name: "cues-suppliers-empty",
+    async arrange({ openScreen, pressControl, t }) {
+      await openScreen("Console", EMPTY);
+      await pressControl(t("liveConsole.callSupplier"));
+    },
+  },
+  {
+    name: "cues-editor-save-failed",
+    async arrange(driver) {
+      await fillStorage(driver);
+      await submitNewCue(driver);
     },
   },
   { name: "cues-console-empty", arrange: ({ openScreen }) => openScreen("Console", EMPTY) },

@@ -40,6 +40,25 @@ export const scenarios: Scenario[] = [
       await driver.pressControl(driver.t("incidents.delete.action"));
     },
   },
+  {
+    name: "incidents-photo-preparing",
+    async arrange({ page, openScreen, pressControl, queueFile, t }) {
+      await page.evaluate(() => {
+        cuebookPreview.services.photoProcessor.shrinkPhoto = () => new Promise(() => undefined);
+      });
+      await openScreen("IncidentEditor", { eventId });
+      await queueFile("stage.jpg", "JPEG");
+      await pressControl(t("incidents.photo.choose"));
+      await pressControl(t("incidents.editor.save"));
+    },
+  },
+  {
+    name: "incidents-cue-sheet",
+    async arrange({ openScreen, pressControl, t }) {
+      await openScreen("IncidentEditor", { eventId });
+      await pressControl(`${t("incidents.editor.cue")}:`);
+    },
+  },
   { name: "incidents-camera", arrange: openCamera },
   {
     name: "incidents-camera-denied",

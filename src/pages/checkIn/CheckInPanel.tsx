@@ -17,8 +17,8 @@ import { CARD_GAP } from "../../theme/layout";
 import { GuestFilters } from "./GuestFilters";
 import { GuestListEmptyState } from "./GuestListEmptyState";
 import { GuestRows } from "./GuestRows";
-import { useDoorSearch } from "./useDoorSearch";
 import { useGuestActions } from "./useGuestActions";
+import { useGuestSearch } from "./useGuestSearch";
 import { useSearchIndexWarmUp } from "./useSearchIndexWarmUp";
 import { WalkInSheet } from "./WalkInSheet";
 
@@ -35,7 +35,7 @@ export function CheckInPanel({ event, toastOffset, hasWalkInButton = true }: Pro
   const { t } = useTranslation();
   const eventId = event.id;
   const actions = useGuestActions(event, toastOffset);
-  const { filter, sharedTicket, changeFilter, submitText } = useDoorSearch({
+  const { filter, sharedTicket, changeFilter, submitText } = useGuestSearch({
     eventId,
     toastOffset,
     onTicketMatch: actions.checkInGuest,

@@ -3,9 +3,10 @@ import More from "iconsax-react-nativejs/dist/cjs/More";
 import UserAdd from "iconsax-react-nativejs/dist/cjs/UserAdd";
 import { useDeferredValue, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Keyboard, useWindowDimensions } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { IconButton } from "../../components/IconButton";
+import { FormColumn } from "../../components/screen/FormColumn";
 import { Screen } from "../../components/screen/Screen";
 import { ScreenHeader } from "../../components/screen/ScreenHeader";
 import { useFloatingBarBottom } from "../../components/screen/useBottomClearance";
@@ -14,14 +15,13 @@ import { useCloseWhenMissing } from "../../hooks/useCloseScreen";
 import { useRecord, useWorkspace } from "../../redux/hooks";
 import { selectHasGuests } from "../../redux/selectors/guestSelectors";
 import type { StackScreenProps } from "../../routes/routeParams";
-import { FORM_MAX_WIDTH } from "../../theme/layout";
 import { AttendanceCard } from "./AttendanceCard";
 import { CheckInPanel } from "./CheckInPanel";
 import { GuestListMenu } from "./GuestListMenu";
 import { useAttendanceText } from "./useAttendanceText";
 import { WalkInSheet } from "./WalkInSheet";
 
-// Below this window height, divided by the font scale, the card would crowd out the list.
+// Below this window height, divided by the font scale, the card leaves the list too few rows.
 const MIN_HEIGHT_FOR_CARD = 560;
 
 export function CheckInScreen({ route }: StackScreenProps<"CheckIn">): ReactNode {
@@ -34,19 +34,19 @@ export function CheckInScreen({ route }: StackScreenProps<"CheckIn">): ReactNode
 
   return (
     <Screen>
-      <View style={styles.column}>
+      <FormColumn isFilling>
         <CheckInHeader event={event} toastOffset={toastOffset} />
         {isListShown && (
           <CheckInPanel event={event} toastOffset={toastOffset} hasWalkInButton={false} />
         )}
-      </View>
+      </FormColumn>
     </Screen>
   );
 }
 
 type HeaderProps = { event: AgencyEvent; toastOffset: number };
 
-/** When the attendance card gives way to the list, the counter moves to the subtitle. */
+/** While the attendance card is hidden, the subtitle shows the counter. */
 function CheckInHeader({ event, toastOffset }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -93,7 +93,3 @@ function CounterText({ event }: { event: AgencyEvent }): ReactNode {
   const { counter, walkIns } = useAttendanceText(event);
   return walkIns === undefined ? counter : `${counter} ${walkIns}`;
 }
-
-const styles = StyleSheet.create({
-  column: { flex: 1, width: "100%", maxWidth: FORM_MAX_WIDTH, alignSelf: "center" },
-});

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Chip, ChipWrap } from "../../components/Chip";
 import { TextField } from "../../components/form/TextField";
 import { listGuestGroups, type GuestGroup } from "../../domain/guest/guestGroups";
@@ -27,7 +27,7 @@ export function GroupField({ eventId, ...fieldProps }: Props): ReactNode {
     .slice(0, MAX_SUGGESTION_COUNT);
 
   return (
-    <View>
+    <View style={styles.field}>
       <TextField
         {...fieldProps}
         label={t("guests.editor.group")}
@@ -47,3 +47,7 @@ export function GroupField({ eventId, ...fieldProps }: Props): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: 4 },
+});

@@ -8,7 +8,7 @@ import { addGuest } from "../../redux/slices/guestsSlice";
 
 type Options = { eventId: string; walkIn: boolean; toastOffset?: number };
 
-/** The returned function resolves with false, after saying why, when the guest was not added. */
+/** The returned function resolves with false, after an error toast, when the guest was not added. */
 export function useAddGuest({
   eventId,
   walkIn,

@@ -14,7 +14,7 @@ import { getAllowedCueActions } from "../../domain/cue/cueActions";
 import type { AgencyEvent } from "../../domain/event/event";
 import { useCueCommands } from "../cues/useCueCommands";
 import { DelaySheet } from "./DelaySheet";
-import { useShowCommands } from "./useShowCommands";
+import { useRunOfShowCommands } from "./useRunOfShowCommands";
 import { useSingleTap } from "./useSingleTap";
 
 // Bounds the height of the Start button. The list shows the whole title.
@@ -29,7 +29,7 @@ export function ConsoleControls({ event, cues, toastOffset }: Props): ReactNode 
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const { startCue, finishCue, skipCue } = useCueCommands(event, toastOffset);
-  const { completeEvent } = useShowCommands(event.id, toastOffset);
+  const { confirmCompletion } = useRunOfShowCommands(event.id, toastOffset);
   const [isDelayOpen, setIsDelayOpen] = useState(false);
   const { cueToStart, cueToFinish, cueToSkip, canDelay, canComplete } = getAllowedCueActions(
     event,
@@ -37,9 +37,11 @@ export function ConsoleControls({ event, cues, toastOffset }: Props): ReactNode 
   );
   const offersCompletion = canComplete && !cueToStart && !cueToFinish;
 
-  const pressMain = useSingleTap(() => (cueToStart ? startCue(cueToStart) : completeEvent()));
-  const pressDone = useSingleTap(() => cueToFinish && finishCue(cueToFinish));
-  const pressSkip = useSingleTap(() => cueToSkip && skipCue(cueToSkip));
+  const handleMainPress = useSingleTap(() =>
+    cueToStart ? startCue(cueToStart) : confirmCompletion(),
+  );
+  const handleDonePress = useSingleTap(() => cueToFinish && finishCue(cueToFinish));
+  const handleSkipPress = useSingleTap(() => cueToSkip && skipCue(cueToSkip));
 
   function getMainButtonProps(): { label: string; icon?: Icon; isDisabled?: boolean } {
     if (cueToStart) {
@@ -51,8 +53,8 @@ export function ConsoleControls({ event, cues, toastOffset }: Props): ReactNode 
   }
 
   const secondaryButtons = [
-    { name: "done", icon: TickCircle, isDisabled: !cueToFinish, onPress: pressDone },
-    { name: "skip", icon: Next, isDisabled: !cueToSkip, onPress: pressSkip },
+    { name: "done", icon: TickCircle, isDisabled: !cueToFinish, onPress: handleDonePress },
+    { name: "skip", icon: Next, isDisabled: !cueToSkip, onPress: handleSkipPress },
     { name: "delay", icon: Timer1, isDisabled: !canDelay, onPress: () => setIsDelayOpen(true) },
   ] as const;
 
@@ -70,7 +72,7 @@ export function ConsoleControls({ event, cues, toastOffset }: Props): ReactNode 
           />
         ))}
       </View>
-      <Button {...getMainButtonProps()} onPress={pressMain} />
+      <Button {...getMainButtonProps()} onPress={handleMainPress} />
       {isDelayOpen && (
         <DelaySheet
           event={event}

@@ -18,7 +18,7 @@ import { useNow } from "../../hooks/useNow";
 import { useZoneLabel } from "../../hooks/useZoneLabel";
 import { useFormatters } from "../../i18n/LanguageProvider";
 import { SupplierSheet } from "./SupplierSheet";
-import { useShowCommands } from "./useShowCommands";
+import { useRunOfShowCommands } from "./useRunOfShowCommands";
 
 const EM_SPACE = "\u2003";
 
@@ -31,7 +31,7 @@ export function ConsoleHeader({ event, cues, toastOffset }: Props): ReactNode {
   const getZoneLabel = useZoneLabel();
   const now = useNow();
   const { id: eventId, timeZone } = event;
-  const { resetShow, completeEvent } = useShowCommands(eventId, toastOffset);
+  const { confirmReset, confirmCompletion } = useRunOfShowCommands(eventId, toastOffset);
   const { canReset, canComplete } = getAllowedCueActions(event, cues);
   const [openSheet, setOpenSheet] = useState<"suppliers" | "menu">();
 
@@ -84,13 +84,13 @@ export function ConsoleHeader({ event, cues, toastOffset }: Props): ReactNode {
             canComplete && {
               label: t("liveConsole.complete.action"),
               icon: Flag,
-              onPress: completeEvent,
+              onPress: confirmCompletion,
             },
             canReset && {
               label: t("liveConsole.reset.action"),
               icon: RotateLeft,
               isDestructive: true,
-              onPress: resetShow,
+              onPress: confirmReset,
             },
           ]}
         />

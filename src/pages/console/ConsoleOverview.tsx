@@ -21,7 +21,7 @@ type Props = {
   toastOffset?: number;
 };
 
-/** What stands above the cue list: the current cue, or why there is none, and the counters. */
+/** The header of the cue list: the current cue or an empty state, and the counters. */
 export function ConsoleOverview({ event, cues, toastOffset, ...timing }: Props): ReactNode {
   const { t } = useTranslation();
 

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,18 +8,11 @@ import { Card } from "../../components/Card";
 import { Touchable } from "../../components/Touchable";
 import type { Cue } from "../../domain/cue/cue";
 import type { AgencyEvent } from "../../domain/event/event";
-import { formatDuration } from "../../i18n/formatDuration";
 import { useFormatters } from "../../i18n/LanguageProvider";
 import { defineStyles } from "../../theme/defineStyles";
 import { useCueIncidentBadge, type CueBadge } from "../cues/useCueIncidentBadge";
 import { CueCountdown, CuePlannedTime } from "./CueClock";
-
-function getOffsetBadge(offsetMin: number, t: TFunction): CueBadge {
-  const duration = formatDuration(Math.abs(offsetMin), t);
-  if (offsetMin > 0) return { label: t("liveConsole.behind", { duration }), tone: "warning" };
-  const label = offsetMin < 0 ? t("liveConsole.ahead", { duration }) : t("liveConsole.onTime");
-  return { label, tone: "success" };
-}
+import { getOffsetBadge } from "./getOffsetBadge";
 
 type Props = {
   event: AgencyEvent;

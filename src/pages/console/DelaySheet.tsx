@@ -128,7 +128,7 @@ type DelayPresetProps = { delayMin: number; nextTime: string; onPress: () => voi
 function DelayPreset({ delayMin, nextTime, onPress }: DelayPresetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const pressOnce = useSingleTap(onPress);
+  const handlePress = useSingleTap(onPress);
   const isLater = delayMin > 0;
   const amount = (isLater ? "+" : "−") + formatDuration(Math.abs(delayMin), t);
   const preview = t("liveConsole.delay.preview", { time: nextTime });
@@ -136,7 +136,7 @@ function DelayPreset({ delayMin, nextTime, onPress }: DelayPresetProps): ReactNo
   return (
     <Touchable
       label={`${amount}, ${preview}`}
-      onPress={pressOnce}
+      onPress={handlePress}
       style={[styles.preset, isLater && styles.later]}
     >
       <AppText variant="heading" tone={tone} isCentered maxFontSizeMultiplier={1.3}>

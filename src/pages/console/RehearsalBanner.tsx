@@ -6,21 +6,21 @@ import type { Cue } from "../../domain/cue/cue";
 import { hasRehearsedCues } from "../../domain/cue/cueActions";
 import type { AgencyEvent } from "../../domain/event/event";
 import { useNow } from "../../hooks/useNow";
-import { useShowCommands } from "./useShowCommands";
+import { useRunOfShowCommands } from "./useRunOfShowCommands";
 
 type Props = { event: AgencyEvent; cues: readonly Cue[]; toastOffset?: number };
 
 /** Offers the reset that a rehearsal still needs. Renders nothing otherwise. */
 export function RehearsalBanner({ event, cues, toastOffset }: Props): ReactNode {
   const { t } = useTranslation();
-  const { resetShow } = useShowCommands(event.id, toastOffset);
+  const { confirmReset } = useRunOfShowCommands(event.id, toastOffset);
   const now = useNow();
   if (!hasRehearsedCues(event, cues, now)) return null;
   return (
     <Banner
       icon={RotateLeft}
       message={t("liveConsole.rehearsed")}
-      actions={[{ label: t("liveConsole.reset.action"), onPress: resetShow }]}
+      actions={[{ label: t("liveConsole.reset.action"), onPress: confirmReset }]}
     />
   );
 }

@@ -17,7 +17,7 @@ import type { LocalDate } from "../../domain/time/zonedTime";
 import { useReorderGesture } from "../../hooks/useReorderGesture";
 import { useServices } from "../../hooks/useServices";
 import { useFormatters } from "../../i18n/LanguageProvider";
-import { FORM_MAX_WIDTH, GUTTER } from "../../theme/layout";
+import { GUTTER } from "../../theme/layout";
 import { CueRow } from "./CueRow";
 import { useCueCommands } from "./useCueCommands";
 
@@ -134,11 +134,6 @@ function DraggableCue({
 }
 
 const styles = StyleSheet.create({
-  content: {
-    width: "100%",
-    maxWidth: FORM_MAX_WIDTH,
-    alignSelf: "center",
-    paddingHorizontal: GUTTER,
-  },
+  content: { paddingHorizontal: GUTTER },
   hint: { paddingHorizontal: 4, paddingTop: 4 },
 });

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "../../components/IconButton";
 import { AddButton } from "../../components/screen/AddButton";
+import { FormColumn } from "../../components/screen/FormColumn";
 import { Screen } from "../../components/screen/Screen";
 import { ScreenHeader } from "../../components/screen/ScreenHeader";
 import { ScrollBody } from "../../components/screen/ScrollBody";
@@ -34,43 +35,45 @@ export function RunOfShowScreen({ route }: StackScreenProps<"RunOfShow">): React
   const hasCues = cues.length > 0;
   return (
     <Screen>
-      <ScreenHeader
-        title={t("cues.title")}
-        subtitle={joinFacts(
-          event.name,
-          hasCues && t("cues.count", { count: cues.length }),
-          getZoneLabel(event.startAt, event.timeZone),
-        )}
-        onBack={() => navigation.goBack()}
-      >
-        {hasCues && (
+      <FormColumn isFilling>
+        <ScreenHeader
+          title={t("cues.title")}
+          subtitle={joinFacts(
+            event.name,
+            hasCues && t("cues.count", { count: cues.length }),
+            getZoneLabel(event.startAt, event.timeZone),
+          )}
+          onBack={() => navigation.goBack()}
+        >
+          {hasCues && (
+            <>
+              <IconButton
+                icon={Import}
+                label={t("cues.import")}
+                onPress={() => navigation.navigate("Import", { eventId, kind: "cues" })}
+              />
+              <IconButton
+                icon={Printer}
+                label={t("cues.print")}
+                onPress={() => navigation.navigate("Print", { eventId, report: "runOfShow" })}
+              />
+            </>
+          )}
+        </ScreenHeader>
+        {hasCues ? (
           <>
-            <IconButton
-              icon={Import}
-              label={t("cues.import")}
-              onPress={() => navigation.navigate("Import", { eventId, kind: "cues" })}
-            />
-            <IconButton
-              icon={Printer}
-              label={t("cues.print")}
-              onPress={() => navigation.navigate("Print", { eventId, report: "runOfShow" })}
+            <ReorderableCueList event={event} cues={cues} onOpenMenu={setMenuCue} />
+            <AddButton
+              label={t("cues.add")}
+              onPress={() => navigation.navigate("CueEditor", { eventId })}
             />
           </>
+        ) : (
+          <ScrollBody>
+            <NoCues eventId={eventId} />
+          </ScrollBody>
         )}
-      </ScreenHeader>
-      {hasCues ? (
-        <>
-          <ReorderableCueList event={event} cues={cues} onOpenMenu={setMenuCue} />
-          <AddButton
-            label={t("cues.add")}
-            onPress={() => navigation.navigate("CueEditor", { eventId })}
-          />
-        </>
-      ) : (
-        <ScrollBody isNarrow>
-          <NoCues eventId={eventId} />
-        </ScrollBody>
-      )}
+      </FormColumn>
       {menuCue && (
         <CueMenuSheet event={event} cue={menuCue} onClose={() => setMenuCue(undefined)} />
       )}

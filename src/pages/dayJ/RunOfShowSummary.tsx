@@ -14,7 +14,7 @@ import { isCueUnfinished } from "../../domain/cue/cueActions";
 import { computeSchedule } from "../../domain/cue/cueSchedule";
 import { getPlannedSpan } from "../../domain/cue/cueTiming";
 import type { AgencyEvent } from "../../domain/event/event";
-import { toLocalDate, type Instant } from "../../domain/time/zonedTime";
+import { formatNearbyTime } from "../../i18n/formatNearbyTime";
 import { useFormatters } from "../../i18n/LanguageProvider";
 import { CueRow } from "../cues/CueRow";
 import { NoCues } from "../cues/NoCues";
@@ -27,7 +27,7 @@ type Props = { event: AgencyEvent; cues: readonly Cue[] };
 export function RunOfShowSummary({ event, cues }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDateTime, formatTime } = useFormatters();
+  const formatters = useFormatters();
   const { id: eventId, timeZone } = event;
   const span = getPlannedSpan(cues);
   if (span === undefined) return <NoCues eventId={eventId} />;
@@ -36,12 +36,8 @@ export function RunOfShowSummary({ event, cues }: Props): ReactNode {
   const unfinishedEntries = entries.filter(({ cue }) => isCueUnfinished(cue));
   const shownEntries = unfinishedEntries.length > 0 ? unfinishedEntries : entries;
   const finishedCount = cues.length - unfinishedEntries.length;
-
-  function formatBound(instant: Instant): string {
-    return toLocalDate(instant, timeZone) === toLocalDate(event.startAt, timeZone)
-      ? formatTime(instant, timeZone)
-      : formatDateTime(instant, timeZone, "dayMonth");
-  }
+  const startTime = formatNearbyTime(span.startAt, event.startAt, timeZone, formatters);
+  const endTime = formatNearbyTime(span.endAt, event.startAt, timeZone, formatters);
 
   return (
     <>
@@ -56,8 +52,8 @@ export function RunOfShowSummary({ event, cues }: Props): ReactNode {
           />
         </View>
         <StatRow>
-          <Stat label={t("cues.dayJ.start")} value={formatBound(span.startAt)} />
-          <Stat label={t("cues.dayJ.end")} value={formatBound(span.endAt)} />
+          <Stat label={t("cues.dayJ.start")} value={startTime} />
+          <Stat label={t("cues.dayJ.end")} value={endTime} />
           <Stat
             label={t("cues.dayJ.progress")}
             value={t("common.progress", { done: finishedCount, total: cues.length })}

@@ -21,7 +21,7 @@ import { useServices } from "../../hooks/useServices";
 import { formatFileSize } from "../../i18n/formatFileSize";
 import { useAppDispatch } from "../../redux/hooks";
 import { saveDocument } from "../../redux/slices/documentsSlice";
-import { attachDocument } from "../../redux/thunks/attachDocument";
+import { commitWithAttachment } from "../../redux/thunks/commitWithAttachment";
 
 type DocumentValues = {
   title: string;
@@ -69,7 +69,7 @@ export function useDocumentForm(eventId: string, document?: EventDocument): Docu
   async function submitDocument(output: EventDocument, { file }: DocumentValues): Promise<boolean> {
     if (file === undefined) return (await commit(saveDocument(output))) !== null;
     try {
-      await dispatch(attachDocument(output, file.uri));
+      await dispatch(commitWithAttachment(saveDocument(output), file.uri, output.localPath));
     } catch (error) {
       console.warn(error);
       showToast({ tone: "error", message: t("common.saveFailed") });

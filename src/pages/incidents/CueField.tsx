@@ -5,8 +5,7 @@ import { SelectField } from "../../components/form/SelectField";
 import type { AgencyEvent } from "../../domain/event/event";
 import type { FieldProps } from "../../hooks/useForm";
 import { useFormatters } from "../../i18n/LanguageProvider";
-import { useWorkspace } from "../../redux/hooks";
-import { selectSortedCues } from "../../redux/selectors/cueSelectors";
+import { useSortedCues } from "../cues/useSortedCues";
 
 type Props = FieldProps<string | undefined> & { event: AgencyEvent };
 
@@ -14,7 +13,7 @@ type Props = FieldProps<string | undefined> & { event: AgencyEvent };
 export function CueField({ event, ...fieldProps }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const cues = useWorkspace((workspace) => selectSortedCues(workspace, event.id));
+  const cues = useSortedCues(event.id);
   if (cues.length === 0) return null;
 
   const options = cues.map(({ id, title, plannedAt }) => ({

@@ -102,7 +102,7 @@ function IncidentEditor({
   );
 }
 
-/** Asks first and offers no Undo, because the photo is deleted with the record. */
+/** Requires a confirmation and offers no Undo, because the photo is deleted with the record. */
 function DeleteIncidentButton({ incident }: { incident: Incident }): ReactNode {
   const { t } = useTranslation();
   const { confirmAction } = useDialogs();

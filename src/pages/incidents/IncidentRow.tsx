@@ -7,7 +7,7 @@ import { IconTile } from "../../components/IconTile";
 import { Row } from "../../components/list/Row";
 import type { AgencyEvent } from "../../domain/event/event";
 import type { Incident } from "../../domain/incident/incident";
-import { toLocalDate } from "../../domain/time/zonedTime";
+import { formatNearbyTime } from "../../i18n/formatNearbyTime";
 import { useFormatters } from "../../i18n/LanguageProvider";
 import { useRecord } from "../../redux/hooks";
 import { SEVERITY_APPEARANCE } from "./incidentAppearance";
@@ -18,22 +18,18 @@ type Props = { incident: Incident; event: AgencyEvent };
 export function IncidentRow({ incident, event }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDateTime, formatTime, joinFacts } = useFormatters();
+  const formatters = useFormatters();
   const cue = useRecord("cues", incident.cueId, event.id);
   const supplier = useRecord("contacts", incident.supplierId);
   const { occurredAt, severity, status } = incident;
-  const { timeZone } = event;
-  const isOnStartDate = toLocalDate(occurredAt, timeZone) === toLocalDate(event.startAt, timeZone);
   const statusLabel = t(`incidents.status.${status}`);
 
   return (
     <Row
       title={incident.title}
-      subtitle={joinFacts(
+      subtitle={formatters.joinFacts(
         t(`incidents.severity.${severity}`),
-        isOnStartDate
-          ? formatTime(occurredAt, timeZone)
-          : formatDateTime(occurredAt, timeZone, "dayMonth"),
+        formatNearbyTime(occurredAt, event.startAt, event.timeZone, formatters),
         cue?.title ?? supplier?.company,
       )}
       spokenDetail={statusLabel}

@@ -7,6 +7,7 @@ import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
 import { GroupedList, type ListSection } from "../../components/list/GroupedList";
 import { AddButton } from "../../components/screen/AddButton";
+import { FormColumn } from "../../components/screen/FormColumn";
 import { Screen } from "../../components/screen/Screen";
 import { ScreenHeader } from "../../components/screen/ScreenHeader";
 import type { Incident } from "../../domain/incident/incident";
@@ -42,27 +43,31 @@ export function IncidentsScreen({ navigation, route }: StackScreenProps<"Inciden
 
   return (
     <Screen>
-      <ScreenHeader
-        title={t("incidents.title")}
-        subtitle={event.name}
-        onBack={() => navigation.goBack()}
-      />
-      <GroupedList
-        sections={[buildSection("unresolved", unresolved), buildSection("resolved", resolved)]}
-        getKey={(incident) => incident.id}
-        renderRow={(incident) => <IncidentRow incident={incident} event={event} />}
-        emptyState={
-          <EmptyState
-            icon={ShieldTick}
-            tone="success"
-            title={t("incidents.emptyTitle")}
-            hint={t("incidents.emptyHint")}
-          >
-            <Button icon={Add} label={t("incidents.report")} onPress={reportIncident} />
-          </EmptyState>
-        }
-      />
-      {incidents.length > 0 && <AddButton label={t("incidents.report")} onPress={reportIncident} />}
+      <FormColumn isFilling>
+        <ScreenHeader
+          title={t("incidents.title")}
+          subtitle={event.name}
+          onBack={() => navigation.goBack()}
+        />
+        <GroupedList
+          sections={[buildSection("unresolved", unresolved), buildSection("resolved", resolved)]}
+          getKey={(incident) => incident.id}
+          renderRow={(incident) => <IncidentRow incident={incident} event={event} />}
+          emptyState={
+            <EmptyState
+              icon={ShieldTick}
+              tone="success"
+              title={t("incidents.emptyTitle")}
+              hint={t("incidents.emptyHint")}
+            >
+              <Button icon={Add} label={t("incidents.report")} onPress={reportIncident} />
+            </EmptyState>
+          }
+        />
+        {incidents.length > 0 && (
+          <AddButton label={t("incidents.report")} onPress={reportIncident} />
+        )}
+      </FormColumn>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import chunk from "lodash/chunk";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppIcon } from "../../components/AppIcon";
 import { AppText } from "../../components/AppText";
 import { Field } from "../../components/form/Field";
@@ -14,9 +14,11 @@ import { SEVERITY_APPEARANCE } from "./incidentAppearance";
 
 // The options wrap in pairs on a narrow screen or with large text.
 const SEVERITY_PAIRS = chunk(INCIDENT_SEVERITIES, 2);
+const PAIR_WIDTH = 146;
 
 export function SeverityField({ value, onChange }: FieldProps<IncidentSeverity>): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const label = t("incidents.editor.severity");
 
   return (
@@ -26,7 +28,7 @@ export function SeverityField({ value, onChange }: FieldProps<IncidentSeverity>)
     >
       <View role="radiogroup" aria-label={label} style={styles.options}>
         {SEVERITY_PAIRS.map((pair, index) => (
-          <View key={index} style={styles.pair}>
+          <View key={index} style={[styles.pair, { flexBasis: PAIR_WIDTH * fontScale }]}>
             {pair.map((severity) => (
               <SeverityOption
                 key={severity}
@@ -72,10 +74,9 @@ function SeverityOption({ severity, isSelected, onPress }: OptionProps): ReactNo
 
 const styles = StyleSheet.create({
   options: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
-  pair: { flexGrow: 1, flexDirection: "row", gap: 6 },
+  pair: { flexGrow: 1, flexShrink: 1, flexDirection: "row", gap: 6 },
   option: {
-    flexGrow: 1,
-    minWidth: 70,
+    flex: 1,
     paddingHorizontal: 4,
     paddingVertical: 8,
     borderWidth: 2,

@@ -3,7 +3,7 @@ import type { FileSystem } from "../../domain/ports/fileSystem";
 import { listAttachmentNames } from "../../domain/workspace/attachments";
 import { getRecords, type Workspace } from "../workspace/workspace";
 
-async function deleteUnlessReferenced(
+export async function deleteUnlessReferenced(
   fileSystem: FileSystem,
   fileNames: string[],
   workspace: Workspace,

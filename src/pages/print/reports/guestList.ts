@@ -17,7 +17,7 @@ const DETAIL_COLUMNS = [
   { field: "ticketCode", widthPercent: 17 },
 ] as const;
 
-/** Omits emails and notes, because the sheet lies on a desk at the door. */
+/** Omits emails and notes, because guests can read the printed list. */
 export function renderGuestList(report: Report): HtmlContent {
   const { t, event, guests, formatters } = report;
   const detailColumns = DETAIL_COLUMNS.filter(({ field }) =>

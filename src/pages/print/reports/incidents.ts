@@ -1,10 +1,10 @@
 import sortBy from "lodash/sortBy";
 import type { Incident } from "../../../domain/incident/incident";
+import { formatNearbyTime } from "../../../i18n/formatNearbyTime";
 import { SEVERITY_TONES, STATUS_TONES } from "../../incidents/incidentTones";
 import { renderBadge, renderDetail, renderFacts, renderNotes, renderSection } from "./elements";
 import { html, isolateText, type Html, type HtmlContent } from "./html";
 import type { Report, ReportAssets } from "./report";
-import { formatNearbyTime } from "./reportTexts";
 import { findSupplierName } from "./suppliers";
 
 function renderResolution({ t, event, formatters }: Report, incident: Incident): HtmlContent {
@@ -20,10 +20,10 @@ function renderResolution({ t, event, formatters }: Report, incident: Incident):
 }
 
 function renderIncident(report: Report, incident: Incident, photoBase64?: string): Html {
-  const { t, event, cues } = report;
+  const { t, event, cues, formatters } = report;
   const { severity, status } = incident;
   const facts = renderFacts(report, [
-    formatNearbyTime(report, incident.occurredAt, event.startAt),
+    formatNearbyTime(incident.occurredAt, event.startAt, event.timeZone, formatters),
     cues.find(({ id }) => id === incident.cueId)?.title,
     findSupplierName(report, incident.supplierId),
   ]);

@@ -1,6 +1,6 @@
 /** The texts that the PDFs, their file names and the chat message share. */
 import { toSafeFileName } from "../../../domain/export/fileNames";
-import { toLocalDate, type Instant } from "../../../domain/time/zonedTime";
+import { formatNearbyTime } from "../../../i18n/formatNearbyTime";
 import { getTimeZoneName } from "../../../i18n/timeZoneNames";
 import type { Report } from "./report";
 
@@ -24,18 +24,10 @@ export function formatPrintedAt({ t, event, formatters, printedAt }: Report): st
   return t("print.page.printedAt", { time });
 }
 
-/** Adds the date when it differs from that of `referenceAt`. */
-export function formatNearbyTime(report: Report, instant: Instant, referenceAt: Instant): string {
-  const { timeZone } = report.event;
-  return toLocalDate(instant, timeZone) === toLocalDate(referenceAt, timeZone)
-    ? report.formatters.formatTime(instant, timeZone)
-    : report.formatters.formatDateTime(instant, timeZone, "dayMonth");
-}
-
 export function formatEventDates(report: Report): string {
   const { startAt, endAt, timeZone } = report.event;
   return report.t("print.page.dateRange", {
     start: report.formatters.formatDateTime(startAt, timeZone, "full"),
-    end: formatNearbyTime(report, endAt, startAt),
+    end: formatNearbyTime(endAt, startAt, timeZone, report.formatters),
   });
 }

@@ -1,23 +1,20 @@
 import { computeActualTiming, type ActualTiming } from "../../../domain/cue/actualTiming";
 import type { Cue } from "../../../domain/cue/cue";
 import { formatDuration } from "../../../i18n/formatDuration";
+import { formatNearbyTime } from "../../../i18n/formatNearbyTime";
+import { getOffsetBadge } from "../../console/getOffsetBadge";
 import { listCueDays, renderDayTables } from "./dayTables";
 import { renderBadge, renderRow, renderSection } from "./elements";
 import { html, isolateText, type Html } from "./html";
 import type { Report } from "./report";
-import { formatNearbyTime } from "./reportTexts";
 
 function renderStartBadge({ t }: Report, cue: Cue, timing: ActualTiming | undefined): Html {
   if (timing === undefined) {
     const label = cue.status === "skipped" ? t("cues.status.skipped") : t("print.page.notRun");
     return renderBadge(label, "neutral");
   }
-  const { startOffsetMin } = timing;
-  if (startOffsetMin === 0) return renderBadge(t("liveConsole.onTime"), "success");
-  const duration = formatDuration(Math.abs(startOffsetMin), t);
-  return startOffsetMin > 0
-    ? renderBadge(t("liveConsole.behind", { duration }), "warning")
-    : renderBadge(t("liveConsole.ahead", { duration }), "success");
+  const { label, tone } = getOffsetBadge(timing.startOffsetMin, t);
+  return renderBadge(label, tone);
 }
 
 /** Planned against actual times. The plan is the one from before any Delay. */
@@ -42,7 +39,7 @@ export function renderTiming(report: Report): Html {
       renderInterval(formatters.formatTime(cue.plannedAt, event.timeZone), cue.durationMin),
       timing &&
         renderInterval(
-          formatNearbyTime(report, timing.startedAt, cue.plannedAt),
+          formatNearbyTime(timing.startedAt, cue.plannedAt, event.timeZone, formatters),
           timing.durationMin,
         ),
       renderStartBadge(report, cue, timing),

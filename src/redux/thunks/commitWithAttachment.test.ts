@@ -1,6 +1,7 @@
 import { buildDocument, buildEvent } from "../../../dev/samples/builders";
 import { createTestStore } from "../../../test/createTestStore";
-import { attachDocument } from "./attachDocument";
+import { saveDocument } from "../slices/documentsSlice";
+import { commitWithAttachment } from "./commitWithAttachment";
 
 const SOURCE_URI = "file:///cache/picked.pdf";
 
@@ -9,7 +10,8 @@ async function createStoreWithSource(events = [buildEvent()]) {
   await services.fileSystem.writeFile(SOURCE_URI, "%PDF");
   return {
     services,
-    attach: (document = buildDocument()) => store.dispatch(attachDocument(document, SOURCE_URI)),
+    attachDocument: (document = buildDocument()) =>
+      store.dispatch(commitWithAttachment(saveDocument(document), SOURCE_URI, document.localPath)),
     readContents: () => ({
       documents: getData().documents,
       fileNames: services.fileSystem.listAttachmentNames(),
@@ -18,31 +20,31 @@ async function createStoreWithSource(events = [buildEvent()]) {
 }
 
 test("stores the file and its record", async () => {
-  const { attach, readContents } = await createStoreWithSource();
+  const { attachDocument, readContents } = await createStoreWithSource();
   const document = buildDocument();
-  await attach(document);
+  await attachDocument(document);
   expect(readContents()).toEqual({ documents: [document], fileNames: [document.localPath] });
 });
 
 test("leaves no record or file when the copy fails partway", async () => {
-  const { services, attach, readContents } = await createStoreWithSource();
+  const { services, attachDocument, readContents } = await createStoreWithSource();
   services.fileSystem.copyFile = async (_sourceUri, destinationUri) => {
     await services.fileSystem.writeFile(destinationUri, "%P");
     throw new Error("no space left on device");
   };
-  await expect(attach()).rejects.toThrow("no space");
+  await expect(attachDocument()).rejects.toThrow("no space");
   expect(readContents()).toEqual({ documents: [], fileNames: [] });
 });
 
 test("leaves no record or file when the commit fails", async () => {
-  const { services, attach, readContents } = await createStoreWithSource();
+  const { services, attachDocument, readContents } = await createStoreWithSource();
   services.storage.isFull = true;
-  await expect(attach()).rejects.toThrow();
+  await expect(attachDocument()).rejects.toThrow();
   expect(readContents()).toEqual({ documents: [], fileNames: [] });
 });
 
 test("leaves no record or file when the event is deleted", async () => {
-  const { attach, readContents } = await createStoreWithSource([]);
-  await attach();
+  const { attachDocument, readContents } = await createStoreWithSource([]);
+  await attachDocument();
   expect(readContents()).toEqual({ documents: [], fileNames: [] });
 });

@@ -5,16 +5,16 @@ import { useServices } from "../../hooks/useServices";
 import { resetRunOfShow } from "../../redux/slices/cuesSlice";
 import { changeEventStatus } from "../../redux/slices/eventsSlice";
 
-type ShowCommands = Record<"resetShow" | "completeEvent", () => Promise<void>>;
+type RunOfShowCommands = Record<"confirmReset" | "confirmCompletion", () => Promise<void>>;
 
-/** The commands that act on the whole run-of-show. Each one asks first, then offers Undo. */
-export function useShowCommands(eventId: string, toastOffset?: number): ShowCommands {
+/** The commands that act on the whole run-of-show. Each one is confirmed, and offers Undo. */
+export function useRunOfShowCommands(eventId: string, toastOffset?: number): RunOfShowCommands {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { confirmAction } = useDialogs();
   const commit = useCommit();
 
-  async function resetShow(): Promise<void> {
+  async function confirmReset(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: t("liveConsole.reset.title"),
       message: t("liveConsole.reset.message"),
@@ -28,7 +28,7 @@ export function useShowCommands(eventId: string, toastOffset?: number): ShowComm
     });
   }
 
-  async function completeEvent(): Promise<void> {
+  async function confirmCompletion(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: t("liveConsole.complete.title"),
       message: t("liveConsole.complete.message"),
@@ -41,5 +41,5 @@ export function useShowCommands(eventId: string, toastOffset?: number): ShowComm
     });
   }
 
-  return { resetShow, completeEvent };
+  return { confirmReset, confirmCompletion };
 }

@@ -12,7 +12,7 @@ import { selectGuestIndex } from "../../redux/selectors/guestListSelectors";
 
 type SharedTicket = { code: string; holders: GuestEntries };
 
-type DoorSearch = {
+type GuestSearch = {
   filter: GuestFilter;
   /** Set from the entry of a code that several guests share until the next change of filter. */
   sharedTicket?: SharedTicket;
@@ -23,7 +23,7 @@ type DoorSearch = {
 
 type Options = { eventId: string; toastOffset?: number; onTicketMatch: (guest: Guest) => void };
 
-export function useDoorSearch({ eventId, toastOffset, onTicketMatch }: Options): DoorSearch {
+export function useGuestSearch({ eventId, toastOffset, onTicketMatch }: Options): GuestSearch {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const store = useAppStore();
