@@ -1,6 +1,7 @@
 import Papa from "papaparse";
 import { buildEvent, buildTask } from "../../dev/samples/builders";
 import { createSequentialId } from "../../dev/samples/createSequentialId";
+import { advanceFrames } from "../advanceFrames";
 import { renderApp } from "../renderApp";
 import { pressControl } from "../userActions";
 
@@ -14,6 +15,7 @@ test("check 11: exporting everything offers two CSV files with the listed column
   await pressControl("All events", "radio");
   await pressControl("Both", "radio");
   await pressControl("Share 2 files");
+  await advanceFrames();
 
   const csvFile = { uri: expect.stringMatching(/\.csv$/), mimeType: "text/csv" };
   expect(services.sharing.shareSheets).toEqual([[csvFile, csvFile]]);

@@ -5,6 +5,7 @@ import { useDialogs } from "../../components/dialog/useDialogs";
 import { ArchiveError } from "../../domain/archive/archiveError";
 import { MAX_GUESTS_PER_EVENT } from "../../domain/limits";
 import type { ReportProgress } from "../../domain/progress";
+import { createProgressReporter } from "../../hooks/createProgressReporter";
 import { useServices } from "../../hooks/useServices";
 import { ProgressDialog } from "./ProgressDialog";
 
@@ -17,12 +18,9 @@ type ArchiveJob = {
     job: (reportProgress: ReportProgress) => Promise<Result>,
   ): Promise<Result | undefined>;
   isRunning: boolean;
-  /** Render it anywhere: it is a portal. */
+  /** A portal, shown from the job's first yield. A short job shows none. */
   progressDialog: ReactNode;
 };
-
-// A job holds the JavaScript thread for this long between two paints. A shorter job shows no dialog.
-const YIELD_INTERVAL_MS = 100;
 
 function describeFailure(kind: JobKind, error: unknown, t: TFunction): string {
   const fallback = t(`archive.jobs.${kind}.failed`);
@@ -32,21 +30,6 @@ function describeFailure(kind: JobKind, error: unknown, t: TFunction): string {
       ? t(`archive.refusals.${error.refusalCause}`, { limit: MAX_GUESTS_PER_EVENT })
       : fallback;
   return t("archive.unchanged", { reason });
-}
-
-function createYieldingListener(
-  signal: AbortSignal,
-  showRatio: (ratio: number) => void,
-): ReportProgress {
-  let nextYieldMs: number | undefined;
-  return async (ratio) => {
-    nextYieldMs ??= Date.now() + YIELD_INTERVAL_MS;
-    if (Date.now() < nextYieldMs) return;
-    showRatio(ratio);
-    await new Promise((resolve) => setTimeout(resolve));
-    if (signal.aborted) throw new Error(`the job was cancelled at ratio ${ratio}`);
-    nextYieldMs = Date.now() + YIELD_INTERVAL_MS;
-  };
 }
 
 /** Runs one long file job at a time, with progress, cancellation and the screen kept on. */
@@ -64,7 +47,7 @@ export function useArchiveJob(): ArchiveJob {
     runningJob.current = controller;
     setStatus({ kind });
 
-    return job(createYieldingListener(controller.signal, (ratio) => setStatus({ kind, ratio })))
+    return job(createProgressReporter(controller.signal, (ratio) => setStatus({ kind, ratio })))
       .finally(() => {
         runningJob.current = null;
         setStatus(undefined);

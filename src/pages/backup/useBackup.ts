@@ -19,9 +19,11 @@ export function useBackup(): Backup {
   const { runJob, isRunning, progressDialog } = useArchiveJob();
 
   async function startBackup(): Promise<void> {
-    const backup = await runJob("backup", async (onProgress) => {
+    const backup = await runJob("backup", async (reportProgress) => {
       const directoryUri = await pickers.pickDirectory();
-      return directoryUri === null ? undefined : dispatch(createBackup(directoryUri, onProgress));
+      return directoryUri === null
+        ? undefined
+        : dispatch(createBackup(directoryUri, reportProgress));
     });
     if (backup === undefined) return;
 

@@ -1,19 +1,9 @@
-import Calendar from "iconsax-react-nativejs/dist/cjs/Calendar";
 import ExportCurve from "iconsax-react-nativejs/dist/cjs/ExportCurve";
-import InfoCircle from "iconsax-react-nativejs/dist/cjs/InfoCircle";
-import TaskSquare from "iconsax-react-nativejs/dist/cjs/TaskSquare";
-import sumBy from "lodash/sumBy";
-import uniq from "lodash/uniq";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
 import { Field } from "../../components/form/Field";
 import { FormSection } from "../../components/form/FormSection";
-import { IconTile } from "../../components/IconTile";
-import { Row } from "../../components/list/Row";
-import { RowGroup } from "../../components/list/RowGroup";
-import { Section } from "../../components/list/Section";
 import { ScreenFooter } from "../../components/screen/ScreenFooter";
 import { ScrollBody } from "../../components/screen/ScrollBody";
 import { SegmentedControl } from "../../components/SegmentedControl";
@@ -28,21 +18,21 @@ import { toLocalDate } from "../../domain/time/zonedTime";
 import { useNow } from "../../hooks/useNow";
 import { useServices } from "../../hooks/useServices";
 import { useShareFiles } from "../../hooks/useShareFiles";
+import { waitForPaint } from "../../hooks/waitForPaint";
 import { useFormatters } from "../../i18n/LanguageProvider";
-import { useAppStore, useWorkspace } from "../../redux/hooks";
+import { useAppStore } from "../../redux/hooks";
 import { collectExportedEvents } from "../../redux/selectors/exportSelectors";
-import { getRecords } from "../../redux/workspace/workspace";
 import { ExportEventField } from "./ExportEventField";
+import { ExportFileList } from "./ExportFileList";
 
 const SCOPES = ["all", "one"] as const;
 const CONTENTS = ["both", "events", "tasks"] as const;
-const TABLE_ICONS = { events: Calendar, tasks: TaskSquare };
 
 type Props = { events: readonly AgencyEvent[]; initialEventId: string | undefined };
 
 export function ExportForm({ events, initialEventId }: Props): ReactNode {
   const { t } = useTranslation();
-  const { language, keepLeftToRight } = useFormatters();
+  const { language } = useFormatters();
   const { localization } = useServices();
   const store = useAppStore();
   const shareFiles = useShareFiles();
@@ -57,21 +47,18 @@ export function ExportForm({ events, initialEventId }: Props): ReactNode {
   const scopedEvents = scope === "all" ? events : events.filter(({ id }) => id === eventId);
   const eventName = scope === "one" ? scopedEvents[0]?.name : undefined;
   const tables: ExportTable[] = content === "both" ? ["events", "tasks"] : [content];
-  const currencies = uniq(scopedEvents.map(({ currency }) => currency));
-  const taskCount = useWorkspace((workspace) =>
-    sumBy(scopedEvents, ({ id }) => getRecords(workspace, "tasks", id).length),
-  );
-  const rowCountTexts = {
-    events: t("csvExport.eventCount", { count: scopedEvents.length }),
-    tasks: t("csvExport.taskCount", { count: taskCount }),
-  };
+  const files = tables.map((table) => ({
+    table,
+    fileName: getExportFileName(table, today, eventName),
+  }));
 
   async function shareTables(): Promise<void> {
     setIsSharing(true);
+    await waitForPaint();
     const exportedEvents = collectExportedEvents(store.getState().workspace, scopedEvents);
     await shareFiles(
-      tables.map((table) => ({
-        fileName: getExportFileName(table, today, eventName),
+      files.map(({ table, fileName }) => ({
+        fileName,
         mimeType: CSV_MIME_TYPE,
         content: writeExportTable(table, exportedEvents, separator),
       })),
@@ -117,32 +104,12 @@ export function ExportForm({ events, initialEventId }: Props): ReactNode {
             />
           </Field>
         </FormSection>
-        {scopedEvents.length > 0 && (
-          <Section title={t("csvExport.files")}>
-            <RowGroup>
-              {tables.map((table) => (
-                <Row
-                  key={table}
-                  title={rowCountTexts[table]}
-                  subtitle={keepLeftToRight(getExportFileName(table, today, eventName))}
-                  leading={<IconTile icon={TABLE_ICONS[table]} />}
-                />
-              ))}
-            </RowGroup>
-          </Section>
-        )}
-        {tables.includes("events") && currencies.length > 1 && (
-          <Banner
-            icon={InfoCircle}
-            tone="accent"
-            message={t("csvExport.mixedCurrencies", { currencies: currencies.join(", ") })}
-          />
-        )}
+        {scopedEvents.length > 0 && <ExportFileList events={scopedEvents} files={files} />}
       </ScrollBody>
       <ScreenFooter>
         <Button
           icon={ExportCurve}
-          label={t("csvExport.share", { count: tables.length })}
+          label={t("csvExport.share", { count: files.length })}
           isLoading={isSharing}
           isDisabled={scopedEvents.length === 0}
           onPress={() => void shareTables()}

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { buildEvent, buildGuest, DEFAULT_EVENT_ID } from "../../../dev/samples/builders";
 import { createWorkbook } from "../../../dev/samples/createWorkbook";
-import { flushUpdates, renderApp } from "../../../test/renderApp";
+import { advanceFrames } from "../../../test/advanceFrames";
+import { renderApp } from "../../../test/renderApp";
 import {
   chooseOption,
   fillField,
@@ -15,12 +16,6 @@ async function renderImport(kind, records = {}) {
     workspace: { events: [buildEvent()], ...records },
     route: ["Import", { eventId: DEFAULT_EVENT_ID, kind }],
   });
-}
-
-/** Each import task starts after a frame has been painted. */
-async function advanceFrames() {
-  await act(() => jest.advanceTimersByTimeAsync(50));
-  await flushUpdates();
 }
 
 async function pressAndWait(name, role?) {

@@ -7,9 +7,9 @@ import type { ImportKind } from "../../domain/import/listDefinition";
 import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { useCommit } from "../../hooks/useCommit";
 import { useServices } from "../../hooks/useServices";
+import { waitForPaint } from "../../hooks/waitForPaint";
 import { useFormatters } from "../../i18n/LanguageProvider";
 import { createImportAction } from "./createImportAction";
-import { waitForPaint } from "./createProgressReporter";
 
 type ImportCommit = {
   isImporting: boolean;

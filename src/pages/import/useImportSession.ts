@@ -9,10 +9,11 @@ import { createImportOptions, type ImportOptions } from "../../domain/import/rea
 import { checkImportSize } from "../../domain/import/table/readTable";
 import type { Sheet } from "../../domain/import/table/table";
 import { scaleProgress, type ReportProgress } from "../../domain/progress";
+import { createProgressReporter } from "../../hooks/createProgressReporter";
 import { useServices } from "../../hooks/useServices";
+import { waitForPaint } from "../../hooks/waitForPaint";
 import { useAppStore } from "../../redux/hooks";
 import { getRecords } from "../../redux/workspace/workspace";
-import { createProgressReporter, waitForPaint } from "./createProgressReporter";
 import { describeImportError } from "./describeImportError";
 
 /** `plan` was computed against `records`. It lags behind `options` while a task is running. */
