@@ -95,8 +95,7 @@ export const archive = {
       included: "In the file",
       optional: "Left out unless you add them",
       budget: "Budget",
-      budgetHint: "Amounts and payments · Lines: {{total, number}}",
-      documentsHint: "Files: {{total, number}} · {{size}}",
+      budgetHint: "Amounts and payments",
       doorListName: "{{name}} - door list",
       event: {
         label: "Event",
@@ -257,8 +256,7 @@ export const archive = {
       included: "Dans le fichier",
       optional: "Exclus, sauf si vous les ajoutez",
       budget: "Budget",
-      budgetHint: "Montants et paiements · Lignes : {{total, number}}",
-      documentsHint: "Fichiers : {{total, number}} · {{size}}",
+      budgetHint: "Montants et paiements",
       doorListName: "{{name}} - liste d’accueil",
       event: {
         label: "Événement",
@@ -410,8 +408,7 @@ export const archive = {
       included: "في الملف",
       optional: "لا تُرسل إلا إذا أضفتها",
       budget: "الميزانية",
-      budgetHint: "المبالغ والدفعات، البنود: {{total, number}}",
-      documentsHint: "الملفات: {{total, number}}، {{size}}",
+      budgetHint: "المبالغ والدفعات",
       doorListName: "{{name}} - قائمة الاستقبال",
       event: {
         label: "الفعالية",
@@ -558,8 +555,7 @@ export const archive = {
       included: "文件包含",
       optional: "默认不包含，可自行添加",
       budget: "预算",
-      budgetHint: "金额与付款 · {{total, number}} 项",
-      documentsHint: "{{total, number}} 个文件 · {{size}}",
+      budgetHint: "金额与付款",
       doorListName: "{{name}} - 签到名单",
       event: {
         label: "活动",

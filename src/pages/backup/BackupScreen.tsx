@@ -6,6 +6,7 @@ import { AppText } from "../../components/AppText";
 import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
 import { FormSection } from "../../components/form/FormSection";
+import { FormColumn } from "../../components/screen/FormColumn";
 import { Screen } from "../../components/screen/Screen";
 import { ScreenFooter } from "../../components/screen/ScreenFooter";
 import { ScreenHeader } from "../../components/screen/ScreenHeader";
@@ -20,11 +21,13 @@ export function BackupScreen({ navigation }: StackScreenProps<"Backup">): ReactN
   const { startBackup, isRunning, progressDialog } = useBackup();
   return (
     <Screen>
-      <ScreenHeader
-        title={t("archive.backup.title")}
-        subtitle={t("archive.backup.subtitle")}
-        onBack={navigation.goBack}
-      />
+      <FormColumn>
+        <ScreenHeader
+          title={t("archive.backup.title")}
+          subtitle={t("archive.backup.subtitle")}
+          onBack={navigation.goBack}
+        />
+      </FormColumn>
       <ScrollBody isNarrow>
         <BackupStatusCard />
         <Banner icon={Lock1} tone="accent" message={t("archive.backup.advice")} />

@@ -2,7 +2,8 @@ import ShieldSecurity from "iconsax-react-nativejs/dist/cjs/ShieldSecurity";
 import ShieldTick from "iconsax-react-nativejs/dist/cjs/ShieldTick";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { IconTile } from "../../components/IconTile";
@@ -12,14 +13,12 @@ import { useServices } from "../../hooks/useServices";
 import { useFormatters } from "../../i18n/LanguageProvider";
 import { useRecords, useSettings, useWorkspace } from "../../redux/hooks";
 import { selectGuestCount } from "../../redux/selectors/archiveSelectors";
-import { defineStyles } from "../../theme/defineStyles";
 
 /** When the last backup was made, and what the next one will hold. */
 export function BackupStatusCard(): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime, formatNumber } = useFormatters();
   const { localization } = useServices();
-  const styles = useStyles();
   const { lastBackupAt } = useSettings();
   const documents = useRecords("documents");
   const incidents = useRecords("incidents");
@@ -54,7 +53,7 @@ export function BackupStatusCard(): ReactNode {
         </View>
       </View>
       <AppText tone="neutral">{t("archive.backup.contents")}</AppText>
-      <View style={styles.divider} />
+      <Divider bold />
       <StatRow>
         {counts.map(([section, count]) => (
           <Stat
@@ -68,9 +67,8 @@ export function BackupStatusCard(): ReactNode {
   );
 }
 
-const useStyles = defineStyles((palette) => ({
+const styles = StyleSheet.create({
   card: { gap: 12 },
   status: { flexDirection: "row", alignItems: "center", gap: 12 },
   text: { flex: 1, gap: 1 },
-  divider: { height: 1, backgroundColor: palette.divider },
-}));
+});

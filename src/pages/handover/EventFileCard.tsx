@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
 import { AppText } from "../../components/AppText";
 import { Badge } from "../../components/Badge";
 import { Card } from "../../components/Card";
@@ -8,7 +9,6 @@ import { useServices } from "../../hooks/useServices";
 import { useZoneLabel } from "../../hooks/useZoneLabel";
 import { useFormatters } from "../../i18n/LanguageProvider";
 import type { OpenedEventFile } from "../../redux/thunks/eventFileThunks";
-import { defineStyles } from "../../theme/defineStyles";
 import { EventDateTile } from "../events/EventDateTile";
 
 type Props = { openedFile: OpenedEventFile; children: ReactNode };
@@ -19,7 +19,6 @@ export function EventFileCard({ openedFile: { archive, file }, children }: Props
   const { formatDateTime, joinFacts } = useFormatters();
   const { localization } = useServices();
   const getZoneLabel = useZoneLabel();
-  const styles = useStyles();
   const { name, startAt, timeZone } = file.event;
   const time = formatDateTime(archive.manifest.createdAt, localization.getDeviceLocale().timeZone);
   return (
@@ -37,13 +36,13 @@ export function EventFileCard({ openedFile: { archive, file }, children }: Props
           </AppText>
         </View>
       </View>
-      <View style={styles.divider} />
+      <Divider bold />
       {children}
     </Card>
   );
 }
 
-const useStyles = defineStyles((palette) => ({
+const styles = StyleSheet.create({
   card: { gap: 12 },
   origin: {
     flexDirection: "row",
@@ -54,5 +53,4 @@ const useStyles = defineStyles((palette) => ({
   },
   event: { flexDirection: "row", alignItems: "center", gap: 12 },
   text: { flex: 1, gap: 1 },
-  divider: { height: 1, backgroundColor: palette.divider },
-}));
+});

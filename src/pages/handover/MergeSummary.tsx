@@ -12,12 +12,13 @@ import { GroupedList } from "../../components/list/GroupedList";
 import { Row } from "../../components/list/Row";
 import { RowGroup } from "../../components/list/RowGroup";
 import { Section } from "../../components/list/Section";
+import { FormColumn } from "../../components/screen/FormColumn";
 import { Stat, StatRow } from "../../components/Stat";
 import type { DoubleAdmission } from "../../domain/archive/mergeGuests";
 import type { MergePreview } from "../../domain/archive/planMerge";
 import { useFormatters } from "../../i18n/LanguageProvider";
 import type { OpenedEventFile } from "../../redux/thunks/eventFileThunks";
-import { CARD_GAP, FORM_MAX_WIDTH } from "../../theme/layout";
+import { CARD_GAP } from "../../theme/layout";
 import { EventFileCard } from "./EventFileCard";
 import { MergeCounts } from "./MergeCounts";
 
@@ -80,14 +81,14 @@ export function MergeSummary({ openedFile, preview, isMerged, onReplace }: Props
   };
 
   return (
-    <View style={styles.body}>
+    <FormColumn isFilling>
       <GroupedList
         header={header}
         sections={[{ key: "admissions", header: admissionsHeader, items: doubleAdmissions }]}
         getKey={({ guest }) => guest.id}
         renderRow={(admission) => <AdmissionRow admission={admission} timeZone={event.timeZone} />}
       />
-    </View>
+    </FormColumn>
   );
 }
 
@@ -108,6 +109,5 @@ function AdmissionRow({ admission, timeZone }: AdmissionRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, width: "100%", maxWidth: FORM_MAX_WIDTH, alignSelf: "center" },
   header: { paddingTop: 2, gap: CARD_GAP },
 });

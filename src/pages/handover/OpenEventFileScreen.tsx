@@ -7,6 +7,7 @@ import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
 import { IconButton } from "../../components/IconButton";
+import { FormColumn } from "../../components/screen/FormColumn";
 import { Screen } from "../../components/screen/Screen";
 import { ScreenFooter } from "../../components/screen/ScreenFooter";
 import { ScreenHeader } from "../../components/screen/ScreenHeader";
@@ -37,10 +38,10 @@ export function OpenEventFileScreen({ navigation }: StackScreenProps<"OpenEventF
   const [mergedFile, setMergedFile] = useState<OpenedEventFile>();
 
   function chooseFile(): void {
-    void runJob("read", async (onProgress) => {
+    void runJob("read", async (reportProgress) => {
       const pickedFile = await pickers.pickFile();
       if (pickedFile === null) return;
-      setOpenedFile(await dispatch(openEventFile(pickedFile.uri, onProgress)));
+      setOpenedFile(await dispatch(openEventFile(pickedFile.uri, reportProgress)));
     });
   }
 
@@ -50,8 +51,8 @@ export function OpenEventFileScreen({ navigation }: StackScreenProps<"OpenEventF
   }
 
   function importFile(file: OpenedEventFile, mode: ImportMode, onImported: () => void): void {
-    void runJob("apply", async (onProgress) => {
-      await dispatch(importEventFile(file, mode, onProgress));
+    void runJob("apply", async (reportProgress) => {
+      await dispatch(importEventFile(file, mode, reportProgress));
       onImported();
     });
   }
@@ -148,11 +149,13 @@ export function OpenEventFileScreen({ navigation }: StackScreenProps<"OpenEventF
 
   return (
     <Screen>
-      <ScreenHeader title={t("archive.open.title")} onBack={navigation.goBack}>
-        {openedFile && (
-          <IconButton icon={FolderOpen} label={t("archive.open.choose")} onPress={chooseFile} />
-        )}
-      </ScreenHeader>
+      <FormColumn>
+        <ScreenHeader title={t("archive.open.title")} onBack={navigation.goBack}>
+          {openedFile && (
+            <IconButton icon={FolderOpen} label={t("archive.open.choose")} onPress={chooseFile} />
+          )}
+        </ScreenHeader>
+      </FormColumn>
       {openedFile === undefined ? renderChooser() : renderPreview(openedFile)}
       {progressDialog}
     </Screen>

@@ -13,6 +13,7 @@ import { Card } from "../../components/Card";
 import { FormSection } from "../../components/form/FormSection";
 import { SwitchField } from "../../components/form/SwitchField";
 import { IconTile } from "../../components/IconTile";
+import { FormColumn } from "../../components/screen/FormColumn";
 import { Screen } from "../../components/screen/Screen";
 import { ScreenFooter } from "../../components/screen/ScreenFooter";
 import { ScreenHeader } from "../../components/screen/ScreenHeader";
@@ -23,6 +24,7 @@ import { ARCHIVE_EXTENSION } from "../../domain/archive/manifest";
 import { toSafeFileName } from "../../domain/export/fileNames";
 import { useCloseWhenMissing } from "../../hooks/useCloseScreen";
 import { formatFileSize } from "../../i18n/formatFileSize";
+import { useFormatters } from "../../i18n/LanguageProvider";
 import { useAppDispatch } from "../../redux/hooks";
 import { shareEventFile } from "../../redux/thunks/eventFileThunks";
 import type { StackScreenProps } from "../../routes/routeParams";
@@ -34,6 +36,7 @@ const FILE_KINDS = ["event", "doorList"] as const;
 
 export function ShareEventScreen({ navigation, route }: StackScreenProps<"ShareEvent">): ReactNode {
   const { t } = useTranslation();
+  const { joinFacts } = useFormatters();
   const dispatch = useAppDispatch();
   const { runJob, isRunning, progressDialog } = useArchiveJob();
   const [kind, setKind] = useState(route.params.content ?? "event");
@@ -54,16 +57,20 @@ export function ShareEventScreen({ navigation, route }: StackScreenProps<"ShareE
 
   function shareFile(): void {
     const fileName = toSafeFileName(title, ARCHIVE_EXTENSION);
-    void runJob("share", (onProgress) => dispatch(shareEventFile(content, fileName, onProgress)));
+    void runJob("share", (reportProgress) =>
+      dispatch(shareEventFile(content, fileName, reportProgress)),
+    );
   }
 
   return (
     <Screen>
-      <ScreenHeader
-        title={t("archive.share.title")}
-        subtitle={event.name}
-        onBack={navigation.goBack}
-      />
+      <FormColumn>
+        <ScreenHeader
+          title={t("archive.share.title")}
+          subtitle={event.name}
+          onBack={navigation.goBack}
+        />
+      </FormColumn>
       <ScrollBody isNarrow>
         <SegmentedControl
           label={t("archive.share.kind")}
@@ -79,16 +86,16 @@ export function ShareEventScreen({ navigation, route }: StackScreenProps<"ShareE
           <FormSection title={t("archive.share.optional")}>
             <SwitchField
               label={t("archive.share.budget")}
-              hint={t("archive.share.budgetHint", { total: records.budgetLines.length })}
+              hint={t("archive.share.budgetHint")}
               value={includesBudget}
               onChange={setIncludesBudget}
             />
             <SwitchField
               label={t("archive.sections.documents")}
-              hint={t("archive.share.documentsHint", {
-                total: records.documents.length,
-                size: formatFileSize(sumBy(records.documents, "sizeBytes"), t),
-              })}
+              hint={joinFacts(
+                t("documents.count", { count: records.documents.length }),
+                formatFileSize(sumBy(records.documents, "sizeBytes"), t),
+              )}
               value={includesDocuments}
               onChange={setIncludesDocuments}
             />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Chip, ChipWrap } from "../../components/Chip";
 import { EmptyState } from "../../components/EmptyState";
 import { GroupedList } from "../../components/list/GroupedList";
+import { FormColumn } from "../../components/screen/FormColumn";
 import { Screen } from "../../components/screen/Screen";
 import { ScreenHeader } from "../../components/screen/ScreenHeader";
 import type { AgencyEvent } from "../../domain/event/event";
@@ -12,7 +13,7 @@ import { IMPORT_LISTS } from "../../domain/import/importLists";
 import type { ImportKind } from "../../domain/import/listDefinition";
 import { createImportOptions } from "../../domain/import/readList";
 import { findUnmappedFields, type TableLayout } from "../../domain/import/tableLayout";
-import { CARD_GAP, FORM_MAX_WIDTH } from "../../theme/layout";
+import { CARD_GAP } from "../../theme/layout";
 import { LayoutEditor } from "./LayoutEditor";
 import { PreviewFooter } from "./PreviewFooter";
 import { QuestionCard } from "./QuestionCard";
@@ -100,7 +101,7 @@ export function PreviewStep({ kind, event, session, preview }: Props): ReactNode
 
   return (
     <Screen>
-      <View style={styles.column}>
+      <FormColumn isFilling>
         <ScreenHeader
           title={t(`imports.${kind}.title`)}
           subtitle={event.name}
@@ -128,7 +129,7 @@ export function PreviewStep({ kind, event, session, preview }: Props): ReactNode
             )
           }
         />
-      </View>
+      </FormColumn>
       <PreviewFooter
         kind={kind}
         eventId={event.id}
@@ -142,6 +143,5 @@ export function PreviewStep({ kind, event, session, preview }: Props): ReactNode
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: "100%", maxWidth: FORM_MAX_WIDTH, alignSelf: "center" },
   header: { gap: CARD_GAP, paddingTop: 2, paddingBottom: 8 },
 });

@@ -2,14 +2,14 @@ import DocumentText from "iconsax-react-nativejs/dist/cjs/DocumentText";
 import sortBy from "lodash/sortBy";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { IconTile } from "../../components/IconTile";
 import { Stat, StatRow } from "../../components/Stat";
 import { listIgnoredHeaders } from "../../domain/import/tableLayout";
 import { useFormatters } from "../../i18n/LanguageProvider";
-import { defineStyles } from "../../theme/defineStyles";
 import { getFieldLabel } from "./getFieldLabel";
 import type { ImportPreview } from "./useImportSession";
 
@@ -18,7 +18,6 @@ type Props = { preview: ImportPreview; removedCount: number };
 /** The source, the fields found in it, the columns left out, and what the import will change. */
 export function SummaryCard({ preview, removedCount }: Props): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { formatNumber, joinFacts } = useFormatters();
   const { sheet, mapping } = preview.options.layout;
   const { counts } = preview.plan;
@@ -44,7 +43,7 @@ export function SummaryCard({ preview, removedCount }: Props): ReactNode {
           )}
         </View>
       </View>
-      <View style={styles.divider} />
+      <Divider bold />
       <StatRow>
         <Stat
           label={t("imports.counts.new")}
@@ -65,9 +64,8 @@ export function SummaryCard({ preview, removedCount }: Props): ReactNode {
   );
 }
 
-const useStyles = defineStyles((palette) => ({
+const styles = StyleSheet.create({
   card: { gap: 12 },
   source: { flexDirection: "row", alignItems: "center", gap: 12 },
   text: { flex: 1, gap: 1 },
-  divider: { height: 1, backgroundColor: palette.divider },
-}));
+});

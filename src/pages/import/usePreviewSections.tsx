@@ -1,9 +1,13 @@
+import CloseCircle from "iconsax-react-nativejs/dist/cjs/CloseCircle";
+import UserTick from "iconsax-react-nativejs/dist/cjs/UserTick";
+import Warning2 from "iconsax-react-nativejs/dist/cjs/Warning2";
 import difference from "lodash/difference";
 import partition from "lodash/partition";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge } from "../../components/Badge";
 import { CheckMark } from "../../components/Checkbox";
+import { IconTile } from "../../components/IconTile";
 import type { ListSection } from "../../components/list/GroupedList";
 import { Row } from "../../components/list/Row";
 import type { SectionHeaderProps } from "../../components/list/SectionHeader";
@@ -16,9 +20,9 @@ import { EntryRow } from "./EntryRow";
 
 export type PreviewTab = "entries" | "columns" | "skipped" | "warnings" | "missing";
 
-export type PreviewItem = { key: string; renderRow: () => ReactNode };
+type PreviewItem = { key: string; renderRow: () => ReactNode };
 
-export type Selection<Key> = {
+type Selection<Key> = {
   keys: ReadonlySet<Key>;
   onChange: (keys: ReadonlySet<Key>) => void;
 };
@@ -62,17 +66,18 @@ export function usePreviewSections(options: Options): ListSection<PreviewItem>[]
     return { title: name, subtitle: joinFacts(group, company) };
   }
 
-  function createPlainSection<Item>(
+  function createReadOnlySection<Item>(
     title: string,
     items: readonly Item[],
     describeItem: (item: Item) => RowText,
+    leading: ReactNode,
   ): ListSection<PreviewItem> {
     return {
       key: title,
       header: { title },
       items: items.map((item, index) => ({
-        key: `${tab}:plain:${index}`,
-        renderRow: () => <Row {...describeItem(item)} />,
+        key: `${tab}:readOnly:${index}`,
+        renderRow: () => <Row {...describeItem(item)} leading={leading} />,
       })),
     };
   }
@@ -115,7 +120,14 @@ export function usePreviewSections(options: Options): ListSection<PreviewItem>[]
       return [{ key: tab, items }];
     }
     case "warnings":
-      return [createPlainSection(t("imports.warningsTitle"), plan.warnings, describeIssue)];
+      return [
+        createReadOnlySection(
+          t("imports.warningsTitle"),
+          plan.warnings,
+          describeIssue,
+          <IconTile icon={Warning2} tone="warning" />,
+        ),
+      ];
     case "skipped": {
       const optionalRows = plan.optionalRows.map((issue) => ({
         key: issue.rowNumber,
@@ -124,7 +136,12 @@ export function usePreviewSections(options: Options): ListSection<PreviewItem>[]
       const unusableRows = difference(plan.skippedRows, plan.optionalRows);
       return [
         createSelectableSection(t("imports.skipped.optional"), optionalRows, includedRows),
-        createPlainSection(t("imports.skipped.unusable"), unusableRows, describeIssue),
+        createReadOnlySection(
+          t("imports.skipped.unusable"),
+          unusableRows,
+          describeIssue,
+          <IconTile icon={CloseCircle} tone="danger" />,
+        ),
       ];
     }
     case "missing": {
@@ -140,7 +157,12 @@ export function usePreviewSections(options: Options): ListSection<PreviewItem>[]
           removedGuests,
           <Badge label={t("imports.missing.remove")} tone="danger" />,
         ),
-        createPlainSection(t("imports.missing.arrived"), arrivedGuests, describeGuest),
+        createReadOnlySection(
+          t("imports.missing.arrived"),
+          arrivedGuests,
+          describeGuest,
+          <IconTile icon={UserTick} tone="success" />,
+        ),
       ];
     }
   }
