@@ -147,4 +147,12 @@ export const scenarios: Scenario[] = [
       await driver.pressControl(driver.t("archive.open.replace"));
     },
   },
+  {
+    name: "archive-open-refused",
+    async arrange({ openScreen, queueFile, pressControl, t }) {
+      await openScreen("OpenEventFile");
+      await queueFile("quote.pdf", "%PDF-1.7");
+      await pressControl(t("archive.open.choose"));
+    },
+  },
 ];

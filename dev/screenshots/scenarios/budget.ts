@@ -44,6 +44,13 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: "budget-editor-suppliers",
+    async arrange(driver) {
+      await openLine(driver, "Seated dinner");
+      await driver.pressControl(`${driver.t("contacts.supplier.singular")}:`);
+    },
+  },
+  {
     name: "budget-editor-payments",
     async arrange(driver) {
       await openLine(driver, "Seated dinner");
@@ -55,6 +62,33 @@ export const scenarios: Scenario[] = [
     async arrange(driver) {
       await openLine(driver, "Champagne and bar");
       await driver.pressControl(driver.t("budget.payments.add"));
+    },
+  },
+  {
+    name: "budget-payment-edit",
+    async arrange(driver) {
+      await openLine(driver, "Seated dinner");
+      await driver.pressControl("Balance,");
+    },
+  },
+  {
+    name: "budget-editor-saving",
+    async arrange(driver) {
+      await openLine(driver, "Seated dinner");
+      await driver.fillField(driver.t("budget.editor.actual"), "44000");
+      await driver.page.evaluate(() => {
+        cuebookPreview.services.storage.onBeforeWrite = () => new Promise(() => undefined);
+      });
+      await driver.pressControl(driver.t("budget.editor.save"));
+    },
+  },
+  {
+    name: "budget-editor-save-failed",
+    async arrange(driver) {
+      await openLine(driver, "Seated dinner");
+      await driver.fillField(driver.t("budget.editor.actual"), "44000");
+      await driver.page.evaluate(() => (cuebookPreview.services.storage.isFull = true));
+      await driver.pressControl(driver.t("budget.editor.save"));
     },
   },
 ];

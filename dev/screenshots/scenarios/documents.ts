@@ -61,4 +61,32 @@ export const scenarios: Scenario[] = [
       await driver.pressControl(driver.t("documents.edit"));
     },
   },
+  {
+    name: "documents-editor-save-failed",
+    async arrange({ openScreen, queueFile, pressControl, page, t }) {
+      await openScreen("DocumentEditor", { eventId });
+      await queueFile("Traiteur Belleville - invoice 2027-114.pdf", "%PDF-1.7", "application/pdf");
+      await pressControl(t("documents.editor.sources.files"));
+      await page.evaluate(() => (cuebookPreview.services.storage.isFull = true));
+      await pressControl(t("documents.editor.save"));
+    },
+  },
+  {
+    name: "documents-editor-too-large",
+    async arrange({ openScreen, pressControl, page, t }) {
+      await openScreen("DocumentEditor", { eventId });
+      await page.evaluate(() =>
+        cuebookPreview.services.pickers.queueFile("rehearsal.mov", new Uint8Array(110_000_000)),
+      );
+      await pressControl(t("documents.editor.sources.files"));
+    },
+  },
+  {
+    name: "documents-camera-denied",
+    async arrange({ openScreen, pressControl, page, t }) {
+      await page.evaluate(() => (cuebookPreview.services.camera.permission = "denied"));
+      await openScreen("DocumentEditor", { eventId });
+      await pressControl(t("documents.editor.sources.camera"));
+    },
+  },
 ];

@@ -116,4 +116,12 @@ export const scenarios: Scenario[] = [
     name: "import-no-rows",
     arrange: (driver) => openPreview(driver, "cues", "empty.csv", "Title,Start,Duration"),
   },
+  {
+    name: "import-save-failed",
+    async arrange(driver) {
+      await openPreview(driver, "budget", "budget.xlsx", BUDGET_WORKBOOK);
+      await driver.page.evaluate(() => (cuebookPreview.services.storage.isFull = true));
+      await driver.pressControl(driver.t("imports.budget.submit", { count: 3 }));
+    },
+  },
 ];
