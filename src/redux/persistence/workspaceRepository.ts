@@ -3,7 +3,7 @@ import { memoizeByReference } from "../../domain/memoizeByReference";
 import type { KeyValueStorage } from "../../domain/ports/storage";
 import type { Settings } from "../../domain/settings/settings";
 import { ENTITY_TYPES, type Entity, type EntityType } from "../../domain/workspace/entities";
-import { freezeChunk, takeChunkJson, type Chunk } from "../workspace/chunks";
+import { takeChunkJson, type Chunk } from "../workspace/chunks";
 import { subtractChunks } from "../workspace/diffWorkspaces";
 import {
   createWorkspace,
@@ -80,10 +80,9 @@ export function createWorkspaceRepository(
     const jsonByKey = new Map(await storage.multiGet(chunkIds.map((id) => getChunkKey(type, id))));
     for (const chunkId of chunkIds) {
       const key = getChunkKey(type, chunkId);
-      const records = parseChunk(key, jsonByKey.get(key));
-      const chunk = freezeChunk(records);
+      const chunk = parseChunk(key, jsonByKey.get(key));
       idByChunk.set(chunk, chunkId);
-      (table[getPartitionKey(records[0])] ??= []).push(chunk);
+      (table[getPartitionKey(chunk[0])] ??= []).push(chunk);
     }
     return table;
   }
@@ -99,7 +98,8 @@ export function createWorkspaceRepository(
 
     const workspace = createWorkspace({ settings });
     const tables: Record<EntityType, Table> = workspace.tables;
-    for (const type of ENTITY_TYPES) tables[type] = await readTable(type, chunkIds[type]);
+    for (const type of ENTITY_TYPES)
+      tables[type] = Object.freeze(await readTable(type, chunkIds[type]));
     for (const type of ENTITY_TYPES) {
       for (const chunkId of chunkIds[type]) obsoleteKeys.delete(getChunkKey(type, chunkId));
     }

@@ -14,11 +14,6 @@ const MAX_CHUNK_RECORDS = 250;
 const MAX_CHUNK_BYTES = 256_000;
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
-/** Immer does not descend into a frozen array, so no reducer ever traverses the records. */
-export function freezeChunk<Item extends Entity>(records: readonly Item[]): Chunk<Item> {
-  return Object.freeze(records);
-}
-
 /** The JSON of the chunks that were measured and are not yet written. */
 const pendingJsonByChunk = new WeakMap<Chunk, string>();
 
@@ -35,7 +30,7 @@ function splitBySize<Item extends Entity>(records: readonly Item[]): Chunk<Item>
     return chunkArray(records, Math.ceil(records.length / 2)).flatMap(splitBySize);
   }
   pendingJsonByChunk.set(records, json);
-  return [freezeChunk(records)];
+  return [records];
 }
 
 function createChunks<Item extends Entity>(records: readonly Item[]): Chunk<Item>[] {
@@ -90,11 +85,12 @@ export function upsertIntoPartition<Item extends Entity>(
 
 export function removeFromPartition<Item extends Entity>(
   partition: Partition<Item>,
-  ids: ReadonlySet<string>,
+  records: readonly Item[],
 ): Partition<Item> {
+  const ids = new Set(records.map((record) => record.id));
   return partition.flatMap((chunk) => {
     const remainingRecords = chunk.filter((record) => !ids.has(record.id));
     if (remainingRecords.length === chunk.length) return [chunk];
-    return remainingRecords.length === 0 ? [] : [freezeChunk(remainingRecords)];
+    return remainingRecords.length === 0 ? [] : [remainingRecords];
   });
 }

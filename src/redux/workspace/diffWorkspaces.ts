@@ -20,14 +20,22 @@ export function subtractChunks<Item extends Entity>(
   return chunks;
 }
 
+/** An edit leaves the other records of its chunk at their index, so they need no lookup by id. */
+function omitSameAtIndex<Item>(records: readonly Item[], otherRecords: readonly Item[]): Item[] {
+  return records.filter((record, index) => record !== otherRecords[index]);
+}
+
 export function diffTables<Item extends Entity>(
   previous: Table<Item>,
   next: Table<Item>,
 ): RecordChange<Item>[] {
   const previousRecords = subtractChunks(previous, next).flat();
-  const remainingById = new Map(previousRecords.map((record) => [record.id, record]));
+  const nextRecords = subtractChunks(next, previous).flat();
+  const remainingById = new Map(
+    omitSameAtIndex(previousRecords, nextRecords).map((record) => [record.id, record]),
+  );
   const changes: RecordChange<Item>[] = [];
-  for (const after of subtractChunks(next, previous).flat()) {
+  for (const after of omitSameAtIndex(nextRecords, previousRecords)) {
     const before = remainingById.get(after.id);
     remainingById.delete(after.id);
     if (before !== after) changes.push({ before, after });

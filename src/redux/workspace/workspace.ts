@@ -18,7 +18,10 @@ import {
   type Partition,
 } from "./chunks";
 
-/** Partitions by event id, and under NO_EVENT_KEY for records that belong to no event. */
+/**
+ * Partitions by event id, and under NO_EVENT_KEY for records that belong to no event.
+ * A table is frozen shallowly, so that Immer never traverses its partitions and records.
+ */
 export type Table<Item extends Entity = Entity> = Record<string, Partition<Item>>;
 
 export type Tables = { [Type in EntityType]: Table<Entities[Type]> };
@@ -36,6 +39,10 @@ function unwrapDraft<Value extends object>(value: Value): Value {
   return isDraft(value) ? (current(value as object) as Value) : value;
 }
 
+function getTable<Type extends EntityType>(workspace: Workspace, type: Type): Tables[Type] {
+  return unwrapDraft(workspace.tables[type]);
+}
+
 const flattenPartition = memoizeByReference((partition: Partition) =>
   ([] as Entity[]).concat(...partition),
 );
@@ -50,7 +57,7 @@ export function getPartition<Type extends EntityType>(
   type: Type,
   eventId: string = NO_EVENT_KEY,
 ): Partition<Entities[Type]> {
-  return unwrapDraft(workspace.tables[type][eventId] ?? EMPTY_PARTITION);
+  return getTable(workspace, type)[eventId] ?? EMPTY_PARTITION;
 }
 
 /**
@@ -64,7 +71,7 @@ export function getRecords<Type extends EntityType>(
 ): readonly Entities[Type][] {
   const records =
     eventId === undefined
-      ? flattenTable(unwrapDraft(workspace.tables[type]))
+      ? flattenTable(getTable(workspace, type))
       : flattenPartition(getPartition(workspace, type, eventId));
   return records as Entities[Type][];
 }
@@ -93,10 +100,21 @@ export function findRecord<Type extends EntityType>(
   return findInPartition(getPartition(workspace, type, eventId), id);
 }
 
-function setPartition(draft: Workspace, type: EntityType, key: string, partition: Partition): void {
-  const table: Table = draft.tables[type];
-  if (partition.length === 0) delete table[key];
-  else table[key] = Object.freeze(partition);
+function updatePartitions(
+  draft: Workspace,
+  type: EntityType,
+  records: readonly Entity[],
+  updatePartition: (partition: Partition, records: readonly Entity[]) => Partition,
+): void {
+  if (records.length === 0) return;
+  const table: Table = { ...getTable(draft, type) };
+  for (const [key, group] of Object.entries(groupBy(records, getPartitionKey))) {
+    const partition = updatePartition(table[key] ?? EMPTY_PARTITION, group);
+    if (partition.length === 0) delete table[key];
+    else table[key] = partition;
+  }
+  const tables: Record<EntityType, Table> = draft.tables;
+  tables[type] = Object.freeze(table);
 }
 
 /** Inserts or replaces records by id. To change a record's eventId, remove the old record first. */
@@ -105,9 +123,7 @@ export function putRecords<Type extends EntityType>(
   type: Type,
   records: readonly Entities[Type][],
 ): void {
-  for (const [key, group] of Object.entries(groupBy(records, getPartitionKey))) {
-    setPartition(draft, type, key, upsertIntoPartition(getPartition(draft, type, key), group));
-  }
+  updatePartitions(draft, type, records, upsertIntoPartition);
 }
 
 export function removeRecords<Type extends EntityType>(
@@ -115,10 +131,7 @@ export function removeRecords<Type extends EntityType>(
   type: Type,
   records: readonly Entities[Type][],
 ): void {
-  for (const [key, group] of Object.entries(groupBy(records, getPartitionKey))) {
-    const ids = new Set(group.map((record) => record.id));
-    setPartition(draft, type, key, removeFromPartition(getPartition(draft, type, key), ids));
-  }
+  updatePartitions(draft, type, records, removeFromPartition);
 }
 
 export function createWorkspace(data: Partial<RecordsByType> & { settings: Settings }): Workspace {
