@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { CenteredPane } from "../components/screen/CenteredPane";
 import { Screen } from "../components/screen/Screen";
 import { useCloseScreen, useCloseWhenMissing } from "../hooks/useCloseScreen";
 import { EventHeader } from "../pages/events/EventHeader";
@@ -13,8 +14,10 @@ export function EventDetailScreen({ route }: StackScreenProps<"EventDetail">): R
   if (event === undefined) return null;
   return (
     <Screen>
-      <EventHeader event={event} onBack={closeScreen} />
-      <EventTabs event={event} tabRequest={route.params} />
+      <CenteredPane>
+        <EventHeader event={event} onBack={closeScreen} />
+        <EventTabs event={event} tabRequest={route.params} />
+      </CenteredPane>
     </Screen>
   );
 }

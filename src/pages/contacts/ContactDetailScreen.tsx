@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { FormColumn } from "../../components/screen/FormColumn";
 import { Screen } from "../../components/screen/Screen";
 import { useCloseWhenMissing } from "../../hooks/useCloseScreen";
 import { useRecord } from "../../redux/hooks";
@@ -14,7 +15,9 @@ export function ContactDetailScreen({
   if (contact === undefined) return null;
   return (
     <Screen>
-      <ContactProfile contact={contact} onBack={() => navigation.goBack()} />
+      <FormColumn isFilling>
+        <ContactProfile contact={contact} onBack={() => navigation.goBack()} />
+      </FormColumn>
     </Screen>
   );
 }
