@@ -8,7 +8,8 @@ import { Button } from "../../components/Button";
 import { TextField } from "../../components/form/TextField";
 import { SheetBody } from "../../components/sheet/Sheet";
 import { showToast } from "../../components/toast/showToast";
-import { useAppDispatch } from "../../redux/hooks";
+import { createTranslator } from "../../i18n/createTranslator";
+import { useAppDispatch, useAppStore } from "../../redux/hooks";
 import { eraseAllData } from "../../redux/thunks/eraseAllData";
 
 /** The same word in every language. */
@@ -31,18 +32,25 @@ export function EraseSheet(props: Props): ReactNode {
 function EraseForm({ onBackUp, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const [typedWord, setTypedWord] = useState("");
   const [isErasing, setIsErasing] = useState(false);
+
+  /** Erasing also resets the language, so the outcome is translated from the current settings. */
+  function showOutcome(tone: "success" | "error", key: "done" | "failed"): void {
+    const translate = createTranslator(store.getState().workspace.settings);
+    showToast({ tone, message: translate(`settings.erase.${key}`) });
+  }
 
   async function eraseData(): Promise<void> {
     setIsErasing(true);
     try {
       await dispatch(eraseAllData());
-      showToast({ tone: "success", message: t("settings.erase.done") });
+      showOutcome("success", "done");
       onClose();
     } catch (error) {
       console.warn(error);
-      showToast({ tone: "error", message: t("settings.erase.failed") });
+      showOutcome("error", "failed");
       setIsErasing(false);
     }
   }

@@ -116,6 +116,16 @@ describe("Erase all data", () => {
     expect(services.storage.values.size).toBe(0);
   });
 
+  test("confirms in the language that the app returns to", async () => {
+    await renderApp({
+      workspace: { settings: { language: "en" } },
+      deviceLocale: { languageTag: "fr-FR" },
+      route: SETTINGS_ROUTE,
+    });
+    await eraseWithWord("DELETE");
+    expect(screen.getByText("Toutes les données ont été effacées")).toBeOnTheScreen();
+  });
+
   test("reports a failure", async () => {
     const { services } = await renderSettings();
     services.fileSystem.clearCache = () => Promise.reject(new Error("cache is locked"));
