@@ -9,7 +9,6 @@ type GroupStatus = TaskGroup["status"];
 const NODE_RADIUS = 8;
 const LINE_WIDTH = 2;
 const RAIL_WIDTH = NODE_RADIUS * 2;
-const UNFINISHED_OPACITY = 0.3;
 
 type Props = {
   status: GroupStatus;
@@ -27,13 +26,11 @@ export function TimelineRail({ status, hasNode, previousStatus, children }: Prop
     done: palette.tones.success.text,
     late: palette.tones.danger.text,
     current: palette.accent,
-    upcoming: palette.divider,
+    upcoming: palette.rail,
   }[status];
-  const unfinishedStroke = { stroke: palette.outline, strokeOpacity: UNFINISHED_OPACITY };
 
   function renderLine(lineStatus: GroupStatus, y1: string, y2: string): ReactNode {
-    const stroke =
-      lineStatus === "done" ? { stroke: palette.tones.success.text } : unfinishedStroke;
+    const stroke = lineStatus === "done" ? palette.tones.success.text : palette.rail;
     return (
       <Line
         x1={NODE_RADIUS}
@@ -41,7 +38,7 @@ export function TimelineRail({ status, hasNode, previousStatus, children }: Prop
         y1={y1}
         y2={y2}
         strokeWidth={LINE_WIDTH}
-        {...stroke}
+        stroke={stroke}
       />
     );
   }
@@ -54,14 +51,6 @@ export function TimelineRail({ status, hasNode, previousStatus, children }: Prop
           {renderLine(status, hasNode ? "50%" : "0%", "100%")}
           {hasNode && <Circle {...center} r={NODE_RADIUS} fill={nodeColor} />}
           {hasNode && status === "current" && <Circle {...center} r={3} fill={palette.surface} />}
-          {hasNode && status === "upcoming" && (
-            <Circle
-              {...center}
-              r={NODE_RADIUS}
-              fill={palette.outline}
-              fillOpacity={UNFINISHED_OPACITY}
-            />
-          )}
         </Svg>
       </View>
       {children}
@@ -71,5 +60,6 @@ export function TimelineRail({ status, hasNode, previousStatus, children }: Prop
 
 const styles = StyleSheet.create({
   row: { paddingStart: RAIL_WIDTH + 12 },
-  rail: { position: "absolute", top: 0, bottom: 0, start: 0, width: RAIL_WIDTH },
+  // Overlaps the next segment, because rows of fractional height leave a gap between them.
+  rail: { position: "absolute", top: 0, bottom: -1, start: 0, width: RAIL_WIDTH },
 });
