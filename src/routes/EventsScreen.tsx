@@ -2,8 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import Calendar from "iconsax-react-nativejs/dist/cjs/Calendar";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { EmptyState } from "../components/EmptyState";
+import { PanePlaceholder } from "../components/screen/PanePlaceholder";
 import { Screen } from "../components/screen/Screen";
 import { SplitView } from "../components/screen/SplitView";
 import { useIsTablet } from "../hooks/useIsTablet";
@@ -46,13 +45,11 @@ function EventPane({ eventId }: { eventId: string | undefined }): ReactNode {
   const event = useRecord("events", eventId);
   if (event === undefined) {
     return (
-      <View style={styles.placeholder}>
-        <EmptyState
-          icon={Calendar}
-          title={t("events.list.selectTitle")}
-          hint={t("events.list.selectHint")}
-        />
-      </View>
+      <PanePlaceholder
+        icon={Calendar}
+        title={t("events.list.selectTitle")}
+        hint={t("events.list.selectHint")}
+      />
     );
   }
   return (
@@ -62,7 +59,3 @@ function EventPane({ eventId }: { eventId: string | undefined }): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  placeholder: { flex: 1, justifyContent: "center" },
-});

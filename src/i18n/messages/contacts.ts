@@ -1,7 +1,10 @@
 export const contacts = {
   en: {
     title: "Contacts",
-    summary: "Clients: {{clientCount, number}} · Suppliers: {{supplierCount, number}}",
+    clientCount_one: "{{count, number}} client",
+    clientCount_other: "{{count, number}} clients",
+    supplierCount_one: "{{count, number}} supplier",
+    supplierCount_other: "{{count, number}} suppliers",
     search: "Search company or person",
     client: {
       plural: "Clients",
@@ -73,7 +76,12 @@ export const contacts = {
   },
   fr: {
     title: "Contacts",
-    summary: "Clients : {{clientCount, number}} · Prestataires : {{supplierCount, number}}",
+    clientCount_one: "{{count, number}} client",
+    clientCount_many: "{{count, number}} clients",
+    clientCount_other: "{{count, number}} clients",
+    supplierCount_one: "{{count, number}} prestataire",
+    supplierCount_many: "{{count, number}} prestataires",
+    supplierCount_other: "{{count, number}} prestataires",
     search: "Société ou personne",
     client: {
       plural: "Clients",
@@ -91,7 +99,7 @@ export const contacts = {
       new: "Nouveau prestataire",
       edit: "Modifier le prestataire",
       emptyTitle: "Aucun prestataire",
-      emptyHint: "Ajoutez traiteurs, lieux et équipes, et appelez-les d’un geste le jour J.",
+      emptyHint: "Ajoutez traiteurs, lieux et équipes, et appelez-les d’un geste le jour J.",
     },
     editor: {
       subtitle: "Seule la société est obligatoire",
@@ -133,7 +141,7 @@ export const contacts = {
     },
     deletion: {
       action: "Supprimer le contact",
-      title: "Supprimer {{name}} ?",
+      title: "Supprimer {{name}} ?",
       message: "Cette action est définitive.",
       archivedMessage:
         "Ce contact n’est lié qu’à des événements archivés, dont il sera retiré. Cette action est définitive.",
@@ -146,7 +154,18 @@ export const contacts = {
   },
   ar: {
     title: "جهات الاتصال",
-    summary: "العملاء: {{clientCount, number}}، المورّدون: {{supplierCount, number}}",
+    clientCount_zero: "لا عملاء",
+    clientCount_one: "عميل واحد",
+    clientCount_two: "عميلان",
+    clientCount_few: "{{count, number}} عملاء",
+    clientCount_many: "{{count, number}} عميلًا",
+    clientCount_other: "{{count, number}} عميل",
+    supplierCount_zero: "لا مورّدين",
+    supplierCount_one: "مورّد واحد",
+    supplierCount_two: "مورّدان",
+    supplierCount_few: "{{count, number}} مورّدين",
+    supplierCount_many: "{{count, number}} مورّدًا",
+    supplierCount_other: "{{count, number}} مورّد",
     search: "ابحث عن شركة أو شخص",
     client: {
       plural: "العملاء",
@@ -222,7 +241,8 @@ export const contacts = {
   },
   "zh-Hans": {
     title: "联系人",
-    summary: "{{clientCount, number}} 个客户 · {{supplierCount, number}} 个供应商",
+    clientCount_other: "{{count, number}} 个客户",
+    supplierCount_other: "{{count, number}} 个供应商",
     search: "搜索公司或联系人",
     client: {
       plural: "客户",
