@@ -7,6 +7,7 @@ import { GroupedRow } from "../../components/list/RowGroup";
 import { RowMenuButton } from "../../components/list/RowMenuButton";
 import { MenuSheet } from "../../components/sheet/MenuSheet";
 import { PromptSheet } from "../../components/sheet/PromptSheet";
+import { toAccessibilityProps } from "../../components/sheet/toAccessibilityProps";
 import { useCommit } from "../../hooks/useCommit";
 import { useServices } from "../../hooks/useServices";
 import { updateChecklistItem } from "../../redux/slices/checklistsSlice";
@@ -45,10 +46,7 @@ export function ChecklistItemRow(position: ItemPosition): ReactNode {
           haptics.play("selection");
           startDrag();
         }}
-        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
-        }
+        {...toAccessibilityProps(actions)}
       />
       {openSheet === "menu" && (
         <MenuSheet title={item.label} items={actions} onClose={() => setOpenSheet(undefined)} />

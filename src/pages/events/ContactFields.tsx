@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Badge } from "../../components/Badge";
+import { View } from "react-native";
+import { AppText } from "../../components/AppText";
 import { MultiOptionSheet } from "../../components/sheet/MultiOptionSheet";
 import type { FieldProps } from "../../hooks/useForm";
+import { defineStyles } from "../../theme/defineStyles";
 import { ContactField, SingleContactField, useContactOptions } from "../contacts/ContactField";
 
 export function ClientField(fieldProps: FieldProps<string | undefined>): ReactNode {
@@ -13,6 +14,7 @@ export function ClientField(fieldProps: FieldProps<string | undefined>): ReactNo
 
 export function SuppliersField({ value: supplierIds, onChange }: FieldProps<string[]>): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const options = useContactOptions("supplier");
   const selectedOptions = options.filter(({ value }) => supplierIds.includes(value));
   return (
@@ -31,9 +33,11 @@ export function SuppliersField({ value: supplierIds, onChange }: FieldProps<stri
       )}
     >
       {selectedOptions.length > 0 ? (
-        <View style={styles.badges}>
+        <View style={styles.tags}>
           {selectedOptions.map(({ value, label }) => (
-            <Badge key={value} label={label} tone="accent" />
+            <View key={value} style={styles.tag}>
+              <AppText variant="label">{label}</AppText>
+            </View>
           ))}
         </View>
       ) : undefined}
@@ -41,6 +45,13 @@ export function SuppliersField({ value: supplierIds, onChange }: FieldProps<stri
   );
 }
 
-const styles = StyleSheet.create({
-  badges: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
-});
+const useStyles = defineStyles((palette) => ({
+  tags: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  tag: {
+    maxWidth: "100%",
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: 10,
+    backgroundColor: palette.surface,
+  },
+}));

@@ -5,6 +5,7 @@ import { AppText } from "../../components/AppText";
 import { RowMenuButton } from "../../components/list/RowMenuButton";
 import { ProgressBar } from "../../components/progress/ProgressBar";
 import type { MenuItem } from "../../components/sheet/MenuSheet";
+import { toAccessibilityProps } from "../../components/sheet/toAccessibilityProps";
 import { Touchable } from "../../components/Touchable";
 import type { AgencyEvent } from "../../domain/event/event";
 import { countEventDays } from "../../domain/event/eventDay";
@@ -64,13 +65,7 @@ export function EventCard({
     <View>
       <Touchable
         label={label}
-        accessibilityActions={actions.map((action) => ({
-          name: action.label,
-          label: action.label,
-        }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          actions.find((action) => action.label === nativeEvent.actionName)?.onPress()
-        }
+        {...toAccessibilityProps(actions)}
         onPress={onPress}
         style={[styles.card, isSelected && styles.selected]}
       >

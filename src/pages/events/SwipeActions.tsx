@@ -40,7 +40,7 @@ export function SwipeActions({ itemKey, actions, children }: Props): ReactNode {
       <View style={[styles.actions, { width: actions.length * (ACTION_WIDTH + ACTION_GAP) }]}>
         {isRevealed &&
           actions.map(({ label, icon, isDestructive, onPress }) => {
-            const tone = isDestructive ? "danger" : "warning";
+            const tone = isDestructive ? "danger" : "neutral";
             return (
               <Touchable
                 key={label}

@@ -3,7 +3,7 @@ import ArchiveBox from "iconsax-react-nativejs/dist/cjs/ArchiveBox";
 import CalendarRemove from "iconsax-react-nativejs/dist/cjs/CalendarRemove";
 import CalendarTick from "iconsax-react-nativejs/dist/cjs/CalendarTick";
 import Flag from "iconsax-react-nativejs/dist/cjs/Flag";
-import RotateLeft from "iconsax-react-nativejs/dist/cjs/RotateLeft";
+import ArrowRotateLeft from "iconsax-react-nativejs/dist/cjs/ArrowRotateLeft";
 import { useTranslation } from "react-i18next";
 import type { MenuItem } from "../../components/sheet/MenuSheet";
 import type { AgencyEvent, EventStatus } from "../../domain/event/event";
@@ -16,10 +16,10 @@ const ACTION_ICONS = {
   confirm: CalendarTick,
   complete: Flag,
   cancel: CalendarRemove,
-  returnToDraft: RotateLeft,
-  returnToConfirmed: RotateLeft,
+  returnToDraft: ArrowRotateLeft,
+  returnToConfirmed: ArrowRotateLeft,
   archive: ArchiveBox,
-  restore: RotateLeft,
+  restore: ArrowRotateLeft,
 } satisfies Record<string, Icon>;
 
 function getActionName(event: AgencyEvent, status: EventStatus): keyof typeof ACTION_ICONS {
