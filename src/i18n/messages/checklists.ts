@@ -40,7 +40,7 @@ export const checklists = {
       "Notez ce qu’il faut vérifier sur place ou emporter, puis cochez au fur et à mesure.",
     noItems: "Aucun point",
     noItemsHint: "Saisissez le premier point ci-dessous. Le clavier reste ouvert pour le suivant.",
-    nextItem: "Ensuite : {{label}}",
+    nextItem: "Ensuite : {{label}}",
     complete: "Tout est coché",
     dragHint: "Maintenez un point et faites-le glisser pour le déplacer.",
     item: {

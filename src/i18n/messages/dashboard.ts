@@ -42,7 +42,7 @@ export const dashboard = {
     nextCue: "À suivre",
     checkedIn: "Arrivés",
     openIncidents: "Incidents ouverts",
-    stillLive: "{{name}} : l’événement est passé",
+    stillLive: "{{name}} : l’événement est passé",
     stillLiveHint: "Il est toujours indiqué en cours. Marquez-le comme terminé pour le clore.",
     openEvent: "Voir l’événement",
     dueTasks: "À faire cette semaine",

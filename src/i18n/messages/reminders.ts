@@ -98,7 +98,7 @@ export const reminders = {
     deleted_other: "{{count, number}} rappels supprimés",
     saved: "Rappel enregistré",
     scheduleFailed:
-      "Un rappel n’a pas pu être programmé. Il est conservé : ouvrez-le et enregistrez-le à nouveau.",
+      "Un rappel n’a pas pu être programmé. Il est conservé : ouvrez-le et enregistrez-le à nouveau.",
     permission: {
       title: "Notifications désactivées",
       message:
@@ -107,7 +107,7 @@ export const reminders = {
     },
     exactAlarm: {
       title: "À la minute près",
-      message: "Autorisez « Alarmes et rappels » pour éviter les retards.",
+      message: "Autorisez « Alarmes et rappels » pour éviter les retards.",
     },
     editor: {
       title: "Titre",
@@ -118,8 +118,8 @@ export const reminders = {
       wholeEvent: "L’événement lui-même",
       fireAt: "Me le rappeler le",
       past: "Cette heure est passée. Choisissez un moment à venir.",
-      taskDue: "Échéance : {{time}}",
-      eventStarts: "Début : {{time}}",
+      taskDue: "Échéance : {{time}}",
+      eventStarts: "Début : {{time}}",
       paused:
         "Aucune notification tant que la tâche est terminée ou que l’événement est annulé ou archivé.",
       inOneHour: "Dans 1 heure",

@@ -66,7 +66,7 @@ export const settings = {
     general: "Général",
     language: {
       label: "Langue",
-      restartTitle: "Passer en {{language}} ?",
+      restartTitle: "Passer en {{language}} ?",
       restartMessage:
         "Cuebook redémarre pour changer le sens de lecture. Vos données sont conservées.",
       restart: "Changer et redémarrer",
@@ -78,7 +78,7 @@ export const settings = {
     leadTime: "Délai par défaut",
     data: "Vos données",
     backup: "Sauvegarde et restauration",
-    lastBackup: "Dernière sauvegarde : {{time}}",
+    lastBackup: "Dernière sauvegarde : {{time}}",
     noBackup: "Aucune sauvegarde",
     export: "Exporter",
     exportHint: "Événements et tâches en CSV",
@@ -96,7 +96,7 @@ export const settings = {
     },
     about: {
       title: "À propos de Cuebook",
-      tagline: "Du rétroplanning au jour J.",
+      tagline: "Du rétroplanning au jour J.",
       version: "Version {{version}}",
       privacy: "Confidentialité",
       collection: {

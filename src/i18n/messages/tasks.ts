@@ -49,7 +49,7 @@ export const tasks = {
   },
   fr: {
     add: "Ajouter une tâche",
-    completed: "Terminé : {{title}}",
+    completed: "Terminé : {{title}}",
     deleted: "Tâche supprimée",
     daysLate_one: "Retard {{count, number}} j",
     daysLate_many: "Retard {{count, number}} j",
@@ -96,7 +96,7 @@ export const tasks = {
       who: "Qui",
       assignee: "Responsable",
       remindMe: "Me le rappeler",
-      tooLateToRemind: "Pas de rappel : son heure est déjà passée.",
+      tooLateToRemind: "Pas de rappel : son heure est déjà passée.",
     },
   },
   ar: {
