@@ -56,4 +56,11 @@ export const scenarios: Scenario[] = [
       await pressControl(t("common.back"));
     },
   },
+  {
+    name: "contacts-no-results",
+    async arrange({ pressControl, fillField, t }) {
+      await pressControl(t("common.tabs.Contacts"), "tab");
+      await fillField(t("contacts.search"), "zzz");
+    },
+  },
 ];

@@ -42,4 +42,16 @@ export const scenarios: Scenario[] = [
       await pressControl(t("common.back"));
     },
   },
+  {
+    name: "dashboard-no-upcoming",
+    isFreshInstall: true,
+    async arrange({ pressControl, fillField, setDateTime, t }) {
+      await pressControl(t("events.create"));
+      await fillField(t("events.editor.name"), "Press preview");
+      await setDateTime(t("events.editor.starts"), "2027-09-01");
+      await pressControl(t("events.editor.save"));
+      await pressControl(t("events.tabs.Overview"), "tab");
+      await pressControl(t("common.back"));
+    },
+  },
 ];

@@ -79,6 +79,14 @@ export const scenarios: Scenario[] = [
     name: "events-last-tab",
     arrange: ({ openScreen }) => openScreen("EventDetail", { ...GALA, tab: "DayJ" }),
   },
+  {
+    name: "events-switched-tab",
+    async arrange({ openScreen, pressControl, t }) {
+      await openScreen("EventDetail", GALA);
+      await pressControl(t("events.tabs.Tasks"), "tab");
+      await pressControl(t("events.tabs.Budget"), "tab");
+    },
+  },
   createMenuScenario("events-menu"),
   createMenuScenario("events-overview-cancelled", ({ pressControl, t }) =>
     pressControl(t("events.actions.cancel")),
@@ -108,4 +116,24 @@ export const scenarios: Scenario[] = [
     await setDateTime(t("events.editor.starts"), "2027-10-23T19:30");
     await pressControl(t("events.editor.save"));
   }),
+  createEditorScenario("events-editor-new-client", async ({ pressControl, t }) => {
+    await pressControl(`${t("contacts.client.singular")}:`);
+    await pressControl(t("contacts.client.new"));
+  }),
+  createEditorScenario("events-editor-saving", async ({ page, fillField, pressControl, t }) => {
+    await page.evaluate(
+      () =>
+        void (cuebookPreview.services.storage.onBeforeWrite = () => new Promise(() => undefined)),
+    );
+    await fillField(t("events.editor.venue"), "Orangerie");
+    await pressControl(t("events.editor.save"));
+  }),
+  createEditorScenario(
+    "events-editor-save-failed",
+    async ({ page, fillField, pressControl, t }) => {
+      await page.evaluate(() => void (cuebookPreview.services.storage.isFull = true));
+      await fillField(t("events.editor.venue"), "Orangerie");
+      await pressControl(t("events.editor.save"));
+    },
+  ),
 ];

@@ -24,4 +24,13 @@ function createIndexScenario(name: string, indexJson: string): Scenario {
 export const scenarios: Scenario[] = [
   createIndexScenario("launch-unreadable", "{"),
   createIndexScenario("launch-newer-version", '{"schemaVersion":99}'),
+  {
+    name: "launch-recovery",
+    async arrange({ page, openScreen, findControl, t }) {
+      // Missing params make the screen throw, and React logs the error that the boundary catches.
+      await page.evaluate(() => void (console.error = () => undefined));
+      await openScreen("ContactDetail");
+      await findControl(t("launch.crash.reopen")).waitFor();
+    },
+  },
 ];

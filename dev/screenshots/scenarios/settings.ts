@@ -52,4 +52,5 @@ export const scenarios: Scenario[] = [
       await pressControl(/@babel\/runtime/);
     },
   },
+  createSheetScenario("settings-currency", (t) => t("settings.currency")),
 ];

@@ -55,4 +55,11 @@ export const scenarios: Scenario[] = [
       await pressControl(t("templates.conference.name"), "radio");
     },
   },
+  {
+    name: "tasks-editor-supplier",
+    async arrange({ openScreen, pressControl, t }) {
+      await openScreen("TaskEditor", { eventId: galaEvent });
+      await pressControl(`${t("contacts.supplier.singular")}:`);
+    },
+  },
 ];
