@@ -18,7 +18,7 @@ export const picker = {
   },
   fr: {
     title: "Appliquer un modèle",
-    selected: "Sélection : {{selected, number}} sur {{total, number}}",
+    selected: "Sélection : {{selected, number}} sur {{total, number}}",
     selectAll: "Tout cocher",
     selectNone: "Tout décocher",
     alreadyAdded: "Déjà ajoutée",
