@@ -109,7 +109,10 @@ export async function openPreview(
   const parameters = Object.entries(query).flatMap(([name, value]) =>
     value === undefined ? [] : [[name, String(value)]],
   );
-  await page.goto(`${baseUrl}/?${new URLSearchParams(parameters)}`, { timeout: 300_000 });
+  const url = `${baseUrl}/?${new URLSearchParams(parameters)}`;
+  if (query.sample !== undefined && page.url() === url)
+    await page.evaluate(() => cuebookPreview.remountApp());
+  else await page.goto(url, { timeout: 300_000 });
   await page.getByRole("heading").first().waitFor({ timeout: 120_000 });
   return createPreviewDriver(page, query.language);
 }

@@ -9,7 +9,12 @@ import { previewOptions } from "./previewOptions";
 import { scaleFonts } from "./scaleFonts";
 
 /** What the end-to-end tests, screenshots and benchmarks drive. */
-export type PreviewHandle = { services: FakeServices; navigationRef: typeof navigationRef };
+export type PreviewHandle = {
+  services: FakeServices;
+  navigationRef: typeof navigationRef;
+  /** Starts the app again on new services, several times faster than a page load. */
+  remountApp(): Promise<void>;
+};
 
 declare global {
   var cuebookPreview: PreviewHandle;
@@ -22,10 +27,14 @@ function Preview(): ReactNode {
   const [services, setServices] = useState<FakeServices>();
 
   useEffect(() => {
-    void createPreviewServices().then((previewServices) => {
-      globalThis.cuebookPreview = { services: previewServices, navigationRef };
+    async function remountApp(): Promise<void> {
+      setServices(undefined);
+      await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+      const previewServices = await createPreviewServices();
+      globalThis.cuebookPreview = { services: previewServices, navigationRef, remountApp };
       setServices(previewServices);
-    });
+    }
+    void remountApp();
   }, []);
 
   return (

@@ -13,7 +13,7 @@ import type { Scenario } from "./scenario";
 import { VARIANTS, type Variant } from "./variants";
 
 const DEFAULT_NOW = "2027-10-04T18:27:18.000Z";
-const SETTLE_DELAY_MS = 500;
+const SETTLE_DELAY_MS = 400;
 
 const { values: options } = parseArgs({
   options: {
@@ -53,6 +53,7 @@ async function captureScenario(
   page.on("console", (message) => message.type() === "error" && errors.push(message.text()));
   try {
     await page.setViewportSize({ width, height });
+    await page.mouse.move(0, 0);
     const sample = scenario.isFreshInstall ? undefined : "agency";
     const driver = await openPreview(page, url, {
       ...query,
