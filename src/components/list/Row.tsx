@@ -1,9 +1,12 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View, type PressableProps } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type PressableProps } from "react-native";
 import { CARD_PADDING } from "../../theme/layout";
 import type { Tone } from "../../theme/palette";
 import { AppText } from "../AppText";
 import { Touchable } from "../Touchable";
+
+// The window width divided by the font scale.
+const MIN_WIDTH_FOR_INLINE_BADGES = 350;
 
 type Props = Pick<
   PressableProps,
@@ -22,6 +25,8 @@ type Props = Pick<
   /** Decoration, inside the row's touch target: an IconTile, a Badge, a Chevron. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Drawn before `trailing`, or under the text when the window is narrow or the text is large. */
+  badges?: ReactNode;
   /** A control of its own, beside the row's touch target: a Checkbox, an IconButton. */
   leadingControl?: ReactNode;
   trailingControl?: ReactNode;
@@ -36,11 +41,14 @@ export function Row({
   spokenDetail,
   leading,
   trailing,
+  badges,
   leadingControl,
   trailingControl,
   onPress,
   ...touchableProps
 }: Props): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const isCramped = width / fontScale < MIN_WIDTH_FOR_INLINE_BADGES;
   const bodyStyle = [
     styles.body,
     !!leadingControl && styles.afterControl,
@@ -58,7 +66,9 @@ export function Row({
             {subtitle}
           </AppText>
         )}
+        {!!badges && isCramped && <View style={styles.stackedBadges}>{badges}</View>}
       </View>
+      {!!badges && !isCramped && <View style={styles.trailing}>{badges}</View>}
       {!!trailing && <View style={styles.trailing}>{trailing}</View>}
     </>
   );
@@ -98,6 +108,7 @@ const styles = StyleSheet.create({
   afterControl: { paddingStart: 0 },
   beforeControl: { paddingEnd: 2 },
   text: { flex: 1, gap: 1 },
+  stackedBadges: { marginTop: 4, flexDirection: "row", flexWrap: "wrap", gap: 6 },
   trailing: {
     maxWidth: "45%",
     flexDirection: "row",

@@ -35,7 +35,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
     flexDirection: "row",
     alignItems: "center",
-    gap: 8,
+    flexWrap: "wrap",
+    alignContent: "center",
+    columnGap: 8,
   },
   title: { flexGrow: 1, flexShrink: 1 },
 });
