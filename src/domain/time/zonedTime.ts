@@ -1,3 +1,4 @@
+import memoize from "lodash/memoize";
 import moment from "moment-timezone";
 
 /** An ISO 8601 instant in UTC with milliseconds: "2027-10-16T17:00:00.000Z". */
@@ -19,13 +20,19 @@ export function isTimeZone(name: string): boolean {
   return moment.tz.zone(name) !== null;
 }
 
-export function toLocalDateTime(instant: Instant, timeZone: string): LocalDateTime {
+// moment normalizes the name with a regular expression on each lookup.
+const getZone = memoize((timeZone: string) => {
   const zone = moment.tz.zone(timeZone);
   if (zone === null) {
     throw new RangeError(`timeZone must be an IANA name, received ${timeZone}`);
   }
+  return zone;
+});
+
+export function toLocalDateTime(instant: Instant, timeZone: string): LocalDateTime {
   const epochMs = Date.parse(instant);
-  return new Date(epochMs - zone.utcOffset(epochMs) * MS_PER_MINUTE).toISOString().slice(0, 16);
+  const offsetMs = getZone(timeZone).utcOffset(epochMs) * MS_PER_MINUTE;
+  return new Date(epochMs - offsetMs).toISOString().slice(0, 16);
 }
 
 export function toLocalDate(instant: Instant, timeZone: string): LocalDate {

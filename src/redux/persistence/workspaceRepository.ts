@@ -8,6 +8,7 @@ import { subtractChunks } from "../workspace/diffWorkspaces";
 import {
   createWorkspace,
   getPartitionKey,
+  listChunks,
   type Table,
   type Workspace,
 } from "../workspace/workspace";
@@ -52,9 +53,7 @@ export function createWorkspaceRepository(
     return chunkId;
   }
 
-  const listChunkIds = memoizeByReference((table: Table) =>
-    Object.values(table).flat().map(getChunkId),
-  );
+  const listChunkIds = memoizeByReference((table: Table) => listChunks(table).map(getChunkId));
 
   function writeIndex({ settings, tables }: Workspace): Promise<void> {
     return storage.setItem(INDEX_KEY, serializeIndex(settings, mapValues(tables, listChunkIds)));

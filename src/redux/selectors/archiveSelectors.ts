@@ -2,7 +2,7 @@ import sumBy from "lodash/sumBy";
 import type { AgencyEvent } from "../../domain/event/event";
 import { ENTITY_TYPES, type RecordsByType } from "../../domain/workspace/entities";
 import { memoizeByReference } from "../../domain/memoizeByReference";
-import { findRecord, getRecords, type Table, type Workspace } from "../workspace/workspace";
+import { findRecord, getRecords, listChunks, type Workspace } from "../workspace/workspace";
 
 const wrapEvent = memoizeByReference((event: AgencyEvent) => [event]);
 const NO_EVENTS: readonly AgencyEvent[] = [];
@@ -18,11 +18,7 @@ export function selectEventWithContacts(workspace: Workspace, eventId: string): 
   };
 }
 
-const countTableRecords = memoizeByReference((table: Table) =>
-  sumBy(Object.values(table).flat(), "length"),
-);
-
 /** Sums the lengths of the chunks, and so visits no record. */
 export function selectGuestCount(workspace: Workspace): number {
-  return countTableRecords(workspace.tables.guests);
+  return sumBy(listChunks(workspace.tables.guests), "length");
 }

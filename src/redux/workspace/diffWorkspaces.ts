@@ -2,7 +2,7 @@ import difference from "lodash/difference";
 import { ENTITY_TYPES, type Entity, type EntityType } from "../../domain/workspace/entities";
 import type { RecordChange } from "../../domain/workspace/revertRecord";
 import type { Chunk } from "./chunks";
-import type { Table, Workspace } from "./workspace";
+import { listChunks, type Table, type Workspace } from "./workspace";
 
 export type WorkspaceChange = RecordChange & { type: EntityType };
 
@@ -11,13 +11,20 @@ export function subtractChunks<Item extends Entity>(
   table: Table<Item>,
   otherTable: Table<Item>,
 ): Chunk<Item>[] {
-  const chunks: Chunk<Item>[] = [];
-  if (table === otherTable) return chunks;
-  for (const key in table) {
-    if (table[key] !== otherTable[key])
-      chunks.push(...difference(table[key], otherTable[key] ?? []));
+  if (table === otherTable) return [];
+  const chunks = listChunks(table);
+  const otherChunks = listChunks(otherTable);
+
+  // A commit changes few chunks, so the common prefix and suffix cover nearly all of them.
+  let start = 0;
+  while (start < chunks.length && chunks[start] === otherChunks[start]) start++;
+  let end = chunks.length;
+  let otherEnd = otherChunks.length;
+  while (end > start && chunks[end - 1] === otherChunks[otherEnd - 1]) {
+    end--;
+    otherEnd--;
   }
-  return chunks;
+  return difference(chunks.slice(start, end), otherChunks.slice(start, otherEnd));
 }
 
 /** An edit leaves the other records of its chunk at their index, so they need no lookup by id. */

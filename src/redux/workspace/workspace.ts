@@ -15,6 +15,7 @@ import {
   findInPartition,
   removeFromPartition,
   upsertIntoPartition,
+  type Chunk,
   type Partition,
 } from "./chunks";
 
@@ -50,6 +51,14 @@ const flattenPartition = memoizeByReference((partition: Partition) =>
 const flattenTable = memoizeByReference((table: Table) =>
   Object.values(table).flatMap(flattenPartition),
 );
+
+const concatPartitions = memoizeByReference((table: Table) =>
+  ([] as Chunk[]).concat(...Object.values(table)),
+);
+
+export function listChunks<Item extends Entity>(table: Table<Item>): readonly Chunk<Item>[] {
+  return concatPartitions(table) as Chunk<Item>[];
+}
 
 /** For results that are cached by chunk. Everything else reads getRecords. */
 export function getPartition<Type extends EntityType>(
