@@ -5,6 +5,7 @@ import { Button, type ButtonVariant } from "../../components/Button";
 import { showToast } from "../../components/toast/showToast";
 import { readBackup } from "../../domain/archive/readArchive";
 import { useServices } from "../../hooks/useServices";
+import { createTranslator } from "../../i18n/createTranslator";
 import { useAppDispatch } from "../../redux/hooks";
 import { restoreBackup } from "../../redux/thunks/backupThunks";
 import { useSyncNotifications } from "../reminders/useSyncNotifications";
@@ -20,19 +21,28 @@ export function RestoreButton({ variant = "surface" }: { variant?: ButtonVariant
   const syncNotifications = useSyncNotifications();
   const { runJob, isRunning, progressDialog } = useArchiveJob();
 
-  async function startRestore(): Promise<void> {
-    const backup = await runJob("read", async (onProgress) => {
-      const pickedFile = await pickers.pickFile();
-      return pickedFile === null ? undefined : readBackup(fileSystem, pickedFile.uri, onProgress);
-    });
+  async function restoreFile(uri: string): Promise<void> {
+    const backup = await runJob("read", (reportProgress) =>
+      readBackup(fileSystem, uri, reportProgress),
+    );
     if (backup === undefined || !(await confirmRestore(backup))) return;
 
-    await runJob("apply", async (onProgress) => {
-      await dispatch(restoreBackup(backup, onProgress));
-      showToast({ tone: "success", message: t("archive.restore.done") });
+    await runJob("apply", async (reportProgress) => {
+      await dispatch(restoreBackup(backup, reportProgress));
+      // The backup brings its own language, which the `t` of this render does not have.
+      const translate = createTranslator(backup.manifest.settings);
+      showToast({ tone: "success", message: translate("archive.restore.done") });
       // A new device has not been asked for the notification permission yet.
       await syncNotifications({ requestPermission: true });
     });
+  }
+
+  async function startRestore(): Promise<void> {
+    const pickedFile = await runJob("read", () => pickers.pickFile());
+    if (!pickedFile) return;
+    await restoreFile(pickedFile.uri);
+    // The picker's copy is as large as the backup, and each attempt makes another.
+    await fileSystem.deleteFile(pickedFile.uri).catch(console.warn);
   }
 
   return (

@@ -5,6 +5,7 @@ import {
   buildEvent,
   buildGuest,
   buildReminder,
+  buildSettings,
   DEFAULT_EVENT_ID,
   DEFAULT_NOW,
 } from "../../../dev/samples/builders";
@@ -99,6 +100,12 @@ describe("Restore", () => {
     expect(await readStoredData()).toMatchObject(WORKSPACE);
   });
 
+  test("deletes the picker's copy of the file on Cancel", async () => {
+    const { services } = await chooseBackup({ workspace: WORKSPACE, route: ["Backup"] });
+    await pressControl("Cancel");
+    expect([...services.fileSystem.files.keys()]).toEqual([]);
+  });
+
   test("names the cause of a refusal", async () => {
     await chooseBackup({ route: ["Backup"] }, (bytes) => bytes.slice(0, -40));
     expect(
@@ -110,6 +117,18 @@ describe("Restore", () => {
     const { services } = await chooseBackup({});
     await pressControl("Restore");
     expect(services.notifier.listPending()).toMatchObject([{ title: reminder.title }]);
+  });
+
+  test("confirms in the language of the backup", async () => {
+    const device = await createDevice({
+      ...BACKUP_RECORDS,
+      settings: buildSettings({ language: "fr" }),
+    });
+    const { services } = await renderApp({});
+    services.pickers.queueFile("backup.zip", await backUpDevice(device));
+    await pressControl("Restore a backup");
+    await pressControl("Restore");
+    expect(screen.getByText("Sauvegarde restaurée")).toBeOnTheScreen();
   });
 
   test("runs from the unreadable-workspace screen", async () => {
