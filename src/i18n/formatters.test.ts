@@ -23,6 +23,6 @@ test("takes the precision of a currency from ISO 4217", () => {
   expect(createFormatters("en", "latn").formatMoney(1500, "IQD")).toMatch(/1\.500$/);
 });
 
-test("groups Arabic digits with a thin space", () => {
-  expect(createFormatters("ar", "arab").formatMoney(48250750, "KWD")).toContain("٤٨\u202f٢٥٠٫٧٥٠");
+test("groups Arabic digits with a space", () => {
+  expect(createFormatters("ar", "arab").formatMoney(48250750, "KWD")).toContain("٤٨\u00a0٢٥٠٫٧٥٠");
 });

@@ -111,10 +111,10 @@ export function createFormatters(language: Language, numberingSystem: NumberingS
     if (!isArabic) return text;
     const latinText = toLatinDigits(text).replace(/٬/g, ",").replace(/٫/g, ".").replace("٪", "%");
     if (!hasArabicDigits) return latinText;
-    // A thin space groups the digits: the font draws "٬" like the decimal separator "٫".
+    // A no-break space groups the digits: the font draws "٬" like the decimal separator "٫".
     return toArabicDigits(
       latinText
-        .replace(/,(?=\d)/g, "\u202f")
+        .replace(/,(?=\d)/g, "\u00a0")
         .replace(/(\d)\.(?=\d)/g, "$1٫")
         .replace(/\u200e?%\u200e?/, "٪"),
     );
