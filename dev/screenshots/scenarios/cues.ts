@@ -116,7 +116,9 @@ export const scenarios: Scenario[] = [
       await submitNewCue(driver);
       await driver.findInput(driver.t("cues.editor.title")).waitFor({ state: "hidden" });
       await driver.openScreen("Console", EMPTY);
-      await driver.pressControl(driver.t("liveConsole.controls.skip"));
+      await pressStart(driver);
+      await driver.pressControl(driver.t("liveConsole.start.confirmAndStart"));
+      await driver.pressControl(driver.t("liveConsole.controls.done"));
     },
   },
   {

@@ -91,7 +91,7 @@ export const cues = {
     emptyHint:
       "Notez ce qui se passe et quand, de l’ouverture des portes au démontage, ou importez votre tableau.",
     reorderHint: "Maintenez une séquence pour la déplacer. Les horaires suivent.",
-    status: { running: "En cours", done: "Terminée", skipped: "Sautée" },
+    status: { running: "En cours", done: "Terminée", skipped: "Passée" },
     fixed: "Fixe",
     expected: "Vers {{time}}",
     startsIn: "dans {{duration}}",

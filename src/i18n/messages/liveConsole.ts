@@ -96,7 +96,7 @@ export const liveConsole = {
     rehearsal: "Répétition",
     clock: {
       left: "restant · fin à {{time}}",
-      over: "de trop · fin à {{time}}",
+      over: "en plus · fin prévue {{time}}",
       untilStart: "avant le début à {{time}}",
       late: "de retard sur {{time}}",
       progress: "Avancement de la séquence",
@@ -164,7 +164,7 @@ export const liveConsole = {
       blocked: "La prochaine séquence, « {{title}} », a un horaire fixe : rien ne peut bouger.",
       unfix: "Libérer son horaire",
       longGap: "« {{title}} » ({{time}}) bougerait aussi. Fixez son horaire pour l’éviter.",
-      preview: "suite à {{time}}",
+      preview: "début à {{time}}",
       custom: "Autre décalage",
       direction: "Sens",
       later: "Plus tard",

@@ -90,6 +90,5 @@ function CheckInHeader({ event, toastOffset }: HeaderProps): ReactNode {
 }
 
 function CounterText({ event }: { event: AgencyEvent }): ReactNode {
-  const { counter, walkIns } = useAttendanceText(event);
-  return walkIns === undefined ? counter : `${counter} ${walkIns}`;
+  return useAttendanceText(event).summary;
 }

@@ -9,15 +9,24 @@ export function useDoorCounter(event: AgencyEvent): DoorCounter {
   return computeDoorCounter(attendance, event.expectedGuests);
 }
 
-/** "412 / 600" and "+ 9 walk-ins". The caller re-renders on every check-in. */
-export function useAttendanceText(event: AgencyEvent): { counter: string; walkIns?: string } {
+type AttendanceText = {
+  /** "412 / 600" */
+  counter: string;
+  /** "+ 9 walk-ins" */
+  walkIns?: string;
+  /** "412 / 600 + 9 walk-ins" */
+  summary: string;
+};
+
+/** The caller re-renders on every check-in. */
+export function useAttendanceText(event: AgencyEvent): AttendanceText {
   const { t } = useTranslation();
   const { arrivedCount, totalCount, walkInCount } = useDoorCounter(event);
-  return {
-    counter:
-      totalCount > 0
-        ? t("guests.counter", { arrivedCount, totalCount })
-        : t("guests.counterWithoutTotal", { arrivedCount }),
-    walkIns: walkInCount > 0 ? t("guests.walkInCount", { count: walkInCount }) : undefined,
-  };
+  const counter =
+    totalCount > 0
+      ? t("guests.counter", { arrivedCount, totalCount })
+      : t("guests.counterWithoutTotal", { arrivedCount });
+  if (walkInCount === 0) return { counter, summary: counter };
+  const walkIns = t("guests.walkInCount", { count: walkInCount });
+  return { counter, walkIns, summary: `${counter} ${walkIns}` };
 }

@@ -9,6 +9,7 @@ import type { AgencyEvent } from "../../domain/event/event";
 import { useCloseScreen, useCloseWhenMissing } from "../../hooks/useCloseScreen";
 import { useRecord } from "../../redux/hooks";
 import type { StackScreenProps } from "../../routes/routeParams";
+import { useEditorToastOffset } from "../console/useEditorToastOffset";
 import { CueTimingFields } from "./CueTimingFields";
 import { useCueCommands } from "./useCueCommands";
 import { useCueForm } from "./useCueForm";
@@ -26,7 +27,7 @@ export function CueEditorScreen({ route }: StackScreenProps<"CueEditor">): React
 function CueEditor({ event, cue }: { event: AgencyEvent; cue?: Cue }): ReactNode {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
-  const { deleteCue } = useCueCommands(event);
+  const { deleteCue } = useCueCommands(event, useEditorToastOffset());
   const cues = useSortedCues(event.id);
   const form = useCueForm({ event, cues, cue, onSaved: closeScreen });
   return (

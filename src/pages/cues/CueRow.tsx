@@ -113,7 +113,7 @@ export function CueRow({ entry, timeZone, startsInMin, ...rowProps }: Props): Re
             )}
           </View>
         }
-        trailing={
+        badges={
           badges.length > 0 && (
             <View style={styles.badges}>
               {badges.map(({ label, tone, icon }) => (

@@ -16,6 +16,7 @@ import { ScreenFooter } from "../../components/screen/ScreenFooter";
 import { ScrollBody } from "../../components/screen/ScrollBody";
 import { useWorkspace } from "../../redux/hooks";
 import { selectUnresolvedIncidentCount } from "../../redux/selectors/cueSelectors";
+import { selectHasGuests } from "../../redux/selectors/guestSelectors";
 import type { EventTabProps } from "../../routes/routeParams";
 import type { Tone } from "../../theme/palette";
 import { useAttendanceText } from "../checkIn/useAttendanceText";
@@ -80,13 +81,14 @@ export function DayJTab({ event }: EventTabProps): ReactNode {
 function GuestsRow({ event }: EventTabProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { counter, walkIns } = useAttendanceText(event);
+  const { summary } = useAttendanceText(event);
+  const hasGuests = useWorkspace((workspace) => selectHasGuests(workspace, event.id));
   return (
     <LinkRow
       icon={People}
       tone="success"
       title={t("cues.dayJ.guests")}
-      subtitle={[counter, walkIns].filter(Boolean).join(" ")}
+      subtitle={hasGuests ? summary : t("guests.empty.title")}
       onPress={() => navigation.navigate("CheckIn", { eventId: event.id })}
     />
   );

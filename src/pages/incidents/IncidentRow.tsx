@@ -40,7 +40,7 @@ export function IncidentRow({ incident, event }: Props): ReactNode {
           <IconTile {...SEVERITY_APPEARANCE[severity]} />
         )
       }
-      trailing={<Badge label={statusLabel} tone={STATUS_TONES[status]} />}
+      badges={<Badge label={statusLabel} tone={STATUS_TONES[status]} />}
       onPress={() =>
         navigation.navigate("IncidentEditor", { eventId: event.id, incidentId: incident.id })
       }

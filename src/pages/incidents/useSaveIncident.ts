@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { useBottomClearance } from "../../components/screen/useBottomClearance";
 import { showToast } from "../../components/toast/showToast";
 import type { IncidentDetails } from "../../domain/incident/incident";
 import { isNewlyPinned } from "../../domain/incident/incidentStatus";
@@ -9,10 +8,8 @@ import { saveIncident } from "../../redux/slices/incidentsSlice";
 import { commitWithAttachment } from "../../redux/thunks/commitWithAttachment";
 import { commitWorkspace } from "../../redux/thunks/commitWorkspace";
 import { findRecord } from "../../redux/workspace/workspace";
+import { useEditorToastOffset } from "../console/useEditorToastOffset";
 import type { IncidentPhoto } from "./useIncidentPhoto";
-
-// The editor often closes onto the console, whose controls are taller than the tab bar.
-const CONSOLE_CONTROLS_EXTRA_HEIGHT = 60;
 
 type SaveIncident = (details: IncidentDetails, photo?: IncidentPhoto) => Promise<boolean>;
 
@@ -21,7 +18,7 @@ export function useSaveIncident(eventId: string, incidentId: string): SaveIncide
   const { t } = useTranslation();
   const { clock, haptics } = useServices();
   const dispatch = useAppDispatch();
-  const bottomOffset = useBottomClearance() + CONSOLE_CONTROLS_EXTRA_HEIGHT;
+  const bottomOffset = useEditorToastOffset();
 
   function reportFailure(error: unknown): null {
     console.warn(error);
