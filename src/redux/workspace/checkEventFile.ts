@@ -3,8 +3,17 @@ import { ArchiveError } from "../../domain/archive/archiveError";
 import type { EventFile } from "../../domain/archive/eventFile";
 import { collectIds } from "../../domain/archive/references";
 import { MAX_GUESTS_PER_EVENT } from "../../domain/limits";
+import { memoizeByReference } from "../../domain/memoizeByReference";
 import { EVENT_ENTITY_TYPES, getEventId, type Entity } from "../../domain/workspace/entities";
-import { getRecords, type Workspace } from "./workspace";
+import { getRecords, getTable, listChunks, type Table, type Workspace } from "./workspace";
+
+/** A file is checked when it opens and again when it is applied, and both checks share one scan. */
+const getSameIdFinder = memoizeByReference((table: Table) =>
+  memoizeByReference((records: readonly Entity[]) => {
+    const ids = collectIds(records);
+    return listChunks(table).flatMap((chunk) => chunk.filter((record) => ids.has(record.id)));
+  }),
+);
 
 function checkOwnership(workspace: Workspace, { event, sections }: EventFile): void {
   function isForeign(record: Entity): boolean {
@@ -12,9 +21,10 @@ function checkOwnership(workspace: Workspace, { event, sections }: EventFile): v
   }
 
   for (const type of EVENT_ENTITY_TYPES) {
-    const ids = collectIds(sections[type] ?? []);
-    if (ids.size === 0) continue;
-    const record = getRecords(workspace, type).find((item) => ids.has(item.id) && isForeign(item));
+    const records = sections[type] ?? [];
+    if (records.length === 0) continue;
+    const listSameIdRecords = getSameIdFinder(getTable(workspace, type));
+    const record = listSameIdRecords(records).find(isForeign);
     if (record !== undefined) {
       throw new ArchiveError("conflict", `${type} ${record.id} belongs to another event`);
     }

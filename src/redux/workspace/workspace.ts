@@ -40,7 +40,7 @@ function unwrapDraft<Value extends object>(value: Value): Value {
   return isDraft(value) ? (current(value as object) as Value) : value;
 }
 
-function getTable<Type extends EntityType>(workspace: Workspace, type: Type): Tables[Type] {
+export function getTable<Type extends EntityType>(workspace: Workspace, type: Type): Tables[Type] {
   return unwrapDraft(workspace.tables[type]);
 }
 
