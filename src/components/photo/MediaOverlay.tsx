@@ -45,7 +45,13 @@ export function MediaOverlay({ title, onClose, children }: Props): ReactNode {
               onPress={onClose}
               isDirectional
             />
-            <AppText variant="heading" role="heading" numberOfLines={2} style={styles.title}>
+            <AppText
+              variant="heading"
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+              style={styles.title}
+            >
               {title}
             </AppText>
           </View>

@@ -125,7 +125,7 @@ export const liveConsole = {
     addPhone: "Aucun numéro. Touchez pour en ajouter un.",
     editRunOfShow: "Modifier le conducteur",
     controls: {
-      start: "Lancer : {{title}}",
+      start: "Lancer : {{title}}",
       done: "Fini",
       skip: "Passer",
       delay: "Décaler",
@@ -142,7 +142,7 @@ export const liveConsole = {
     },
     reset: {
       action: "Réinitialiser le conducteur",
-      title: "Réinitialiser le conducteur ?",
+      title: "Réinitialiser le conducteur ?",
       message:
         "Chaque séquence redevient à venir, à son horaire d’origine, et l’événement n’est plus en direct. Les pointages et les incidents sont conservés.",
       confirm: "Réinitialiser",
@@ -150,7 +150,7 @@ export const liveConsole = {
     },
     complete: {
       action: "Terminer l’événement",
-      title: "Terminer cet événement ?",
+      title: "Terminer cet événement ?",
       message:
         "Le conducteur s’arrête. Séquences, pointages et incidents sont conservés pour votre bilan.",
       toast: "Événement terminé",
@@ -161,7 +161,7 @@ export const liveConsole = {
       moves_many: "Déplace {{count, number}} de séquences",
       moves_other: "Déplace {{count, number}} séquences",
       stopsAt: "S’arrête à « {{title}} », fixée à {{time}}",
-      blocked: "La prochaine séquence, « {{title}} », a un horaire fixe : rien ne peut bouger.",
+      blocked: "La prochaine séquence, « {{title}} », a un horaire fixe : rien ne peut bouger.",
       unfix: "Libérer son horaire",
       longGap: "« {{title}} » ({{time}}) bougerait aussi. Fixez son horaire pour l’éviter.",
       preview: "début à {{time}}",

@@ -109,5 +109,5 @@ function GuestFacts({ guest }: { guest: Guest }): ReactNode {
 const styles = StyleSheet.create({
   facts: { paddingHorizontal: 4, paddingBottom: 10, gap: 10 },
   fact: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: 16 },
-  text: { flexShrink: 1 },
+  text: { maxWidth: "100%" },
 });

@@ -59,7 +59,7 @@ export function GuestRow({ event, guestId, onCheckIn, onShowDetails }: Props): R
           </View>
         )
       }
-      // Not `badges`: a check-in must not add a line and move the next row during a tap.
+      // Not `badges`, which would add a line to every arrived guest on a narrow screen.
       trailing={time && <Badge label={time} tone="success" />}
       trailingControl={<RowMenuButton name={guest.name} onPress={() => onShowDetails(guestId)} />}
       onPress={() => onCheckIn(guest)}

@@ -139,7 +139,7 @@ describe("the run-of-show", () => {
       "Run-of-show · Autumn Gala · Inès",
       "Sat 16 Oct 2027, 19:00 – 17 Oct, 02:00 · Paris time",
       "",
-      "19:00  Doors open · 30 min · Inès · Entrance",
+      "19:00  Doors open · 30\u00a0min · Inès · Entrance",
       "    Two queues",
       "    VIP first",
       "",
