@@ -14,6 +14,11 @@ function pressStart({ pressControl, t }: PreviewDriver): Promise<void> {
   return pressControl(t("liveConsole.controls.start", { title: "" }));
 }
 
+/** Matches the whole name, because the guests' menu buttons on a tablet start with it. */
+function openConsoleMenu({ pressControl, t }: PreviewDriver): Promise<void> {
+  return pressControl(new RegExp(`^${t("common.more")}$`));
+}
+
 function fillStorage({ page }: PreviewDriver): Promise<void> {
   return page.evaluate(() => void (cuebookPreview.services.storage.isFull = true));
 }
@@ -82,13 +87,15 @@ export const scenarios: Scenario[] = [
   createLiveScenario("cues-suppliers", ({ pressControl, t }) =>
     pressControl(t("liveConsole.callSupplier")),
   ),
-  createLiveScenario("cues-console-menu", ({ pressControl, t }) => pressControl(t("common.more"))),
-  createLiveScenario("cues-console-reset", async ({ pressControl, t }) => {
-    await pressControl(t("common.more"));
+  createLiveScenario("cues-console-menu", openConsoleMenu),
+  createLiveScenario("cues-console-reset", async (driver) => {
+    const { pressControl, t } = driver;
+    await openConsoleMenu(driver);
     await pressControl(t("liveConsole.reset.action"));
   }),
-  createLiveScenario("cues-console-completed", async ({ pressControl, t }) => {
-    await pressControl(t("common.more"));
+  createLiveScenario("cues-console-completed", async (driver) => {
+    const { pressControl, t } = driver;
+    await openConsoleMenu(driver);
     await pressControl(t("liveConsole.complete.action"));
     await pressControl(t("liveConsole.complete.action"));
   }),
