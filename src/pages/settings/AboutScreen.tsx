@@ -1,4 +1,3 @@
-import { Image } from "expo-image";
 import ArchiveBox from "iconsax-react-nativejs/dist/cjs/ArchiveBox";
 import CloudCross from "iconsax-react-nativejs/dist/cjs/CloudCross";
 import Code from "iconsax-react-nativejs/dist/cjs/Code";
@@ -6,7 +5,7 @@ import Lock1 from "iconsax-react-nativejs/dist/cjs/Lock1";
 import ShieldTick from "iconsax-react-nativejs/dist/cjs/ShieldTick";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Image, StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Badge } from "../../components/Badge";
 import { RowGroup } from "../../components/list/RowGroup";
