@@ -45,5 +45,11 @@ export function ContactTotalsCard({ totals }: { totals: CurrencyTotals }): React
 
 const styles = StyleSheet.create({
   card: { gap: 12 },
-  heading: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: 8 },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: 8,
+  },
 });

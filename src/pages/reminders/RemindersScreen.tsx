@@ -89,7 +89,7 @@ export function RemindersScreen({ navigation }: StackScreenProps<"Reminders">): 
               <Chip
                 key={option}
                 label={t(`reminders.filter.${option}`)}
-                count={remindersByStatus[option].length}
+                count={remindersByStatus[option].length || undefined}
                 isSelected={option === status}
                 onPress={() => setStatus(option)}
               />
