@@ -38,7 +38,7 @@ export const scenarios: Scenario[] = [
       const { openScreen, pressControl, t } = driver;
       await setLiveEventDate(driver, "2027-10-01");
       await openScreen("Console", { eventId: AGENCY_IDS.liveEvent });
-      await pressControl(t("common.done"));
+      await pressControl(t("liveConsole.controls.done"));
       await pressControl(t("common.back"));
     },
   },

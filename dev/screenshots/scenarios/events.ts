@@ -3,7 +3,8 @@ import { AGENCY_IDS } from "../../samples/sampleIds";
 import type { Scenario } from "../scenario";
 
 const GALA = { eventId: AGENCY_IDS.galaEvent };
-const GALA_NAME = "Autumn Gala";
+// The comma tells the card from its menu button, whose Chinese label also starts with the name.
+const GALA_CARD = "Autumn Gala,";
 
 type Arrange = (driver: PreviewDriver) => Promise<void>;
 
@@ -40,9 +41,9 @@ function createEditorScenario(name: string, arrange?: Arrange): Scenario {
 
 async function swipeGalaOpen({ page, findControl }: PreviewDriver): Promise<void> {
   const direction = (await page.locator("html").getAttribute("dir")) === "rtl" ? 1 : -1;
-  await findControl(GALA_NAME).hover();
-  const box = await findControl(GALA_NAME).boundingBox();
-  if (box === null) throw new Error(`the card of ${GALA_NAME} has no bounding box`);
+  await findControl(GALA_CARD).hover();
+  const box = await findControl(GALA_CARD).boundingBox();
+  if (box === null) throw new Error(`the card "${GALA_CARD}" has no bounding box`);
   await page.mouse.down();
   await page.mouse.move(box.x + box.width / 2 + direction * 140, box.y + box.height / 2, {
     steps: 8,
@@ -54,7 +55,7 @@ export const scenarios: Scenario[] = [
   createListScenario("events-list"),
   { ...createListScenario("events-list-empty"), isFreshInstall: true },
   createListScenario("events-list-swipe", swipeGalaOpen),
-  createListScenario("events-list-selected", ({ pressControl }) => pressControl(GALA_NAME)),
+  createListScenario("events-list-selected", ({ pressControl }) => pressControl(GALA_CARD)),
   createListScenario("events-list-no-results", ({ fillField, t }) =>
     fillField(t("events.list.search"), "zzz"),
   ),
