@@ -17,7 +17,7 @@ async function scanTicket(driver: PreviewDriver, code: string): Promise<void> {
 async function openGuestDetails(driver: PreviewDriver, ticketCode: string): Promise<void> {
   await searchGuests(driver, ticketCode);
   await driver.findControl(new RegExp(`^${driver.t("guests.status.all")} .$`), "radio").waitFor();
-  await driver.pressControl(driver.t("common.moreFor", { name: "" }).trim());
+  await driver.pressControl(new RegExp(driver.t("common.moreFor", { name: ".+" })));
 }
 
 function createTapScenario(name: string, getLabel: (driver: PreviewDriver) => string): Scenario {

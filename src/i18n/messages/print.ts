@@ -208,9 +208,9 @@ export const print = {
         empty: "先在流程表中添加环节，再打印。",
       },
       guestList: {
-        title: "宾客名单",
+        title: "来宾名单",
         hint: "按姓名排序，附签到勾选框。不含邮箱和备注。",
-        empty: "先添加或导入宾客，再打印名单。",
+        empty: "先添加或导入来宾，再打印名单。",
       },
       budget: {
         title: "预算",
@@ -219,11 +219,11 @@ export const print = {
       },
       eventReport: {
         title: "活动报告",
-        hint: "包含计划与实际时间、到场情况，以及所有突发事件和照片。不含宾客名单。",
-        empty: "报告根据活动的环节、宾客和突发事件生成。",
+        hint: "包含计划与实际时间、到场情况，以及所有突发事件和照片。不含来宾名单。",
+        empty: "报告根据活动的环节、来宾和突发事件生成。",
       },
     },
-    guestCount_other: "{{count, number}} 位宾客",
+    guestCount_other: "{{count, number}} 位来宾",
     lineCount_other: "{{count, number}} 项",
     reportSummary: "时间、到场情况、突发事件",
     everyone: "所有人",
