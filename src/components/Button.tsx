@@ -19,6 +19,7 @@ type Props = {
   icon?: Icon;
   isLoading?: boolean;
   isDisabled?: boolean;
+  numberOfLines?: number;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -39,6 +40,7 @@ export function Button({
   icon,
   isLoading,
   isDisabled,
+  numberOfLines,
   style,
 }: Props): ReactNode {
   const colors = getButtonColors(useAppTheme().palette, variant);
@@ -52,7 +54,12 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden size={18} color={colors.text} />}
       {!isLoading && icon && <AppIcon icon={icon} color={colors.text} />}
-      <AppText variant="rowTitle" isCentered style={[styles.label, { color: colors.text }]}>
+      <AppText
+        variant="rowTitle"
+        numberOfLines={numberOfLines}
+        isCentered
+        style={[styles.label, { color: colors.text }]}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -58,7 +58,7 @@ function ToastCard({ message, tone, onUndo }: ToastProps): ReactNode {
     <View style={styles.frame}>
       <View style={styles.card}>
         <AppIcon icon={icon} size={22} color={toast[colorName]} isBold />
-        <AppText variant="rowTitle" style={styles.message}>
+        <AppText variant="rowTitle" maxFontSizeMultiplier={1.5} style={styles.message}>
           {message}
         </AppText>
         {onUndo && <UndoButton onUndo={onUndo} />}
@@ -102,7 +102,7 @@ const useStyles = defineStyles((palette) => ({
     gap: 12,
     backgroundColor: palette.toast.surface,
   },
-  message: { flex: 1, paddingVertical: 10, color: palette.toast.text },
+  message: { flex: 1, minWidth: 0, paddingVertical: 10, color: palette.toast.text },
   undo: { minHeight: MIN_TOUCH_SIZE, alignSelf: "stretch", justifyContent: "center" },
   undoLabel: { color: palette.toast.accentText },
 }));
