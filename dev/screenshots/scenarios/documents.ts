@@ -36,7 +36,7 @@ export const scenarios: Scenario[] = [
     async arrange(driver) {
       await openDocuments(driver);
       await driver.page.evaluate(() => cuebookPreview.services.fileSystem.files.clear());
-      await driver.pressControl("Venue contract");
+      await driver.pressControl("Venue contract,");
     },
   },
   {

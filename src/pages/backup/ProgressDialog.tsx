@@ -26,7 +26,7 @@ export function ProgressDialog({ title, ratio, onCancel }: Props): ReactNode {
       >
         <View role="alertdialog" aria-label={title} style={styles.content}>
           <View style={styles.titleLine}>
-            <AppText variant="heading" role="heading" style={styles.title}>
+            <AppText variant="heading" role="heading">
               {title}
             </AppText>
             <AppText variant="figure" tone="accent" isTabular>
@@ -51,6 +51,11 @@ const useStyles = defineStyles((palette) => ({
     backgroundColor: palette.surface,
   },
   content: { padding: 20, gap: 14 },
-  titleLine: { flexDirection: "row", alignItems: "center", gap: 12 },
-  title: { flex: 1 },
+  titleLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: 12,
+  },
 }));

@@ -48,7 +48,7 @@ export function BudgetLineRow({
       title={line.label}
       subtitle={joinFacts(supplier?.company, paidText)}
       spokenDetail={`${cost}, ${detail}`}
-      trailing={
+      badges={
         <View style={styles.amounts}>
           <AmountText variant="rowTitle" tone={isEstimate ? "neutral" : undefined}>
             {cost}

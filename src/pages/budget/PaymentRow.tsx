@@ -45,7 +45,7 @@ export function PaymentRow({ payment, event, now, onChange, onPress }: Props): R
           }
         />
       }
-      trailing={<AmountText variant="rowTitle">{amount}</AmountText>}
+      badges={<AmountText variant="rowTitle">{amount}</AmountText>}
       onPress={onPress}
     />
   );

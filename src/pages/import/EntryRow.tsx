@@ -57,7 +57,7 @@ export function EntryRow({ entry, event }: { entry: PlannedEntry; event: AgencyE
   return (
     <Row
       {...describeEntry()}
-      trailing={
+      badges={
         <Badge label={t(`imports.changes.${entry.change}`)} tone={CHANGE_TONES[entry.change]} />
       }
     />

@@ -1,3 +1,4 @@
+import type { Icon } from "iconsax-react-nativejs";
 import CloseCircle from "iconsax-react-nativejs/dist/cjs/CloseCircle";
 import UserTick from "iconsax-react-nativejs/dist/cjs/UserTick";
 import Warning2 from "iconsax-react-nativejs/dist/cjs/Warning2";
@@ -11,11 +12,13 @@ import { IconTile } from "../../components/IconTile";
 import type { ListSection } from "../../components/list/GroupedList";
 import { Row } from "../../components/list/Row";
 import type { SectionHeaderProps } from "../../components/list/SectionHeader";
+import { TextRow } from "../../components/list/TextRow";
 import type { AgencyEvent } from "../../domain/event/event";
 import type { Guest } from "../../domain/guest/guest";
 import type { ImportPlan } from "../../domain/import/importPlan";
 import type { RowIssue, SkipReason, WarningReason } from "../../domain/import/listDefinition";
 import { useFormatters } from "../../i18n/LanguageProvider";
+import type { Tone } from "../../theme/palette";
 import { EntryRow } from "./EntryRow";
 
 export type PreviewTab = "entries" | "columns" | "skipped" | "warnings" | "missing";
@@ -35,6 +38,7 @@ type Options = {
   removedGuests: Selection<string>;
 };
 
+type Issue = RowIssue<SkipReason | WarningReason>;
 type RowText = { title: string; subtitle: string };
 type SelectableRow<Key> = { key: Key; describeRow: () => RowText };
 
@@ -50,16 +54,17 @@ export function usePreviewSections(options: Options): ListSection<PreviewItem>[]
   const { t } = useTranslation();
   const { joinFacts } = useFormatters();
 
-  function describeIssue({
-    rowNumber,
-    reason,
-    text,
-  }: RowIssue<SkipReason | WarningReason>): RowText {
+  function describeIssue({ rowNumber, reason, text }: Issue): RowText {
     const subtitle = joinFacts(
       t("imports.rowNumber", { rowNumber }),
       t(`imports.reasons.${reason}`),
     );
     return { title: text, subtitle };
+  }
+
+  function renderIssue(issue: Issue, icon: Icon, tone: Tone): ReactNode {
+    const { title, subtitle } = describeIssue(issue);
+    return <TextRow icon={icon} tone={tone} title={title} text={subtitle} />;
   }
 
   function describeGuest({ name, group, company }: Guest): RowText {
@@ -69,15 +74,14 @@ export function usePreviewSections(options: Options): ListSection<PreviewItem>[]
   function createReadOnlySection<Item>(
     title: string,
     items: readonly Item[],
-    describeItem: (item: Item) => RowText,
-    leading: ReactNode,
+    renderItem: (item: Item) => ReactNode,
   ): ListSection<PreviewItem> {
     return {
       key: title,
       header: { title },
       items: items.map((item, index) => ({
         key: `${tab}:readOnly:${index}`,
-        renderRow: () => <Row {...describeItem(item)} leading={leading} />,
+        renderRow: () => renderItem(item),
       })),
     };
   }
@@ -101,7 +105,7 @@ export function usePreviewSections(options: Options): ListSection<PreviewItem>[]
           role="checkbox"
           aria-checked={selection.keys.has(key)}
           leading={<CheckMark isChecked={selection.keys.has(key)} />}
-          trailing={selection.keys.has(key) && selectedBadge}
+          badges={selection.keys.has(key) && selectedBadge}
           onPress={() => toggleKey(selection, key)}
         />
       ),
@@ -121,11 +125,8 @@ export function usePreviewSections(options: Options): ListSection<PreviewItem>[]
     }
     case "warnings":
       return [
-        createReadOnlySection(
-          t("imports.warningsTitle"),
-          plan.warnings,
-          describeIssue,
-          <IconTile icon={Warning2} tone="warning" />,
+        createReadOnlySection(t("imports.warningsTitle"), plan.warnings, (issue) =>
+          renderIssue(issue, Warning2, "warning"),
         ),
       ];
     case "skipped": {
@@ -136,11 +137,8 @@ export function usePreviewSections(options: Options): ListSection<PreviewItem>[]
       const unusableRows = difference(plan.skippedRows, plan.optionalRows);
       return [
         createSelectableSection(t("imports.skipped.optional"), optionalRows, includedRows),
-        createReadOnlySection(
-          t("imports.skipped.unusable"),
-          unusableRows,
-          describeIssue,
-          <IconTile icon={CloseCircle} tone="danger" />,
+        createReadOnlySection(t("imports.skipped.unusable"), unusableRows, (issue) =>
+          renderIssue(issue, CloseCircle, "danger"),
         ),
       ];
     }
@@ -157,12 +155,9 @@ export function usePreviewSections(options: Options): ListSection<PreviewItem>[]
           removedGuests,
           <Badge label={t("imports.missing.remove")} tone="danger" />,
         ),
-        createReadOnlySection(
-          t("imports.missing.arrived"),
-          arrivedGuests,
-          describeGuest,
-          <IconTile icon={UserTick} tone="success" />,
-        ),
+        createReadOnlySection(t("imports.missing.arrived"), arrivedGuests, (guest) => (
+          <Row {...describeGuest(guest)} leading={<IconTile icon={UserTick} tone="success" />} />
+        )),
       ];
     }
   }
