@@ -218,7 +218,7 @@ export const archive = {
     },
     backup: {
       title: "Sauvegarde et restauration",
-      subtitle: "Vos données ne sont que sur cet appareil",
+      subtitle: "Données sur ce seul appareil",
       last: "Dernière sauvegarde",
       never: "Aucune sauvegarde",
       contents: "Un seul fichier réunit toutes les données, les documents et les photos.",
@@ -237,7 +237,7 @@ export const archive = {
       confirmTitle: "Restaurer cette sauvegarde ?",
       holds: "Créée le {{time}}. Elle contient :",
       line: "{{label}} : {{total, number}}",
-      comparedLine: "{{label}} : {{total, number}} (actuellement {{current, number}})",
+      comparedLine: "{{label}} : {{total, number}} (actuellement {{current, number}})",
       replaces: "Elle remplace tout sur cet appareil, réglages compris. C’est irréversible.",
       replacesUnreadable:
         "Elle remplace l’espace de travail qui n’a pas pu être ouvert. C’est irréversible.",
@@ -256,7 +256,7 @@ export const archive = {
       included: "Dans le fichier",
       optional: "Exclus, sauf si vous les ajoutez",
       budget: "Budget",
-      budgetHint: "Montants et paiements",
+      budgetHint: "Montants et règlements",
       doorListName: "{{name}} - liste d’accueil",
       event: {
         label: "Événement",

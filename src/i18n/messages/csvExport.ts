@@ -30,7 +30,7 @@ export const csvExport = {
   fr: {
     title: "Exporter",
     subtitle: "Fichiers CSV pour tableur",
-    scope: { label: "Périmètre", all: "Tous les événements", one: "Un événement" },
+    scope: { label: "Périmètre", all: "Tous les événements", one: "Un seul" },
     event: "Événement",
     content: { label: "Contenu", both: "Les deux", events: "Événements", tasks: "Tâches" },
     separator: {
@@ -47,7 +47,7 @@ export const csvExport = {
     taskCount_one: "{{count, number}} tâche",
     taskCount_many: "{{count, number}} de tâches",
     taskCount_other: "{{count, number}} tâches",
-    mixedCurrencies: "Les totaux sont dans la devise de chaque événement : {{currencies}}.",
+    mixedCurrencies: "Les totaux sont dans la devise de chaque événement : {{currencies}}.",
     share_one: "Partager le fichier",
     share_many: "Partager {{count, number}} de fichiers",
     share_other: "Partager {{count, number}} fichiers",

@@ -72,7 +72,7 @@ export const documents = {
     open: "Ouvrir",
     share: "Partager",
     edit: "Renommer ou changer le type",
-    deleteTitle: "Supprimer « {{title}} » ?",
+    deleteTitle: "Supprimer « {{title}} » ?",
     deleteMessage: "La copie conservée par Cuebook sera supprimée. Cette action est définitive.",
     deleted: "Document supprimé",
     lowStorage: {
@@ -83,18 +83,18 @@ export const documents = {
     missing: {
       title: "Fichier introuvable",
       message:
-        "Le fichier de « {{title}} » n’est plus sur cet appareil. Joignez-le à nouveau ou restaurez une sauvegarde qui le contient.",
+        "Le fichier de « {{title}} » n’est plus sur cet appareil. Joignez-le à nouveau ou restaurez une sauvegarde qui le contient.",
       remove: "Retirer de la liste",
     },
     openFailed: "Impossible d’ouvrir ce fichier. Essayez de le partager vers une autre app.",
     editor: {
       new: "Nouveau document",
       edit: "Modifier le document",
-      save: "Enregistrer le document",
+      save: "Enregistrer",
       file: "Fichier",
       fileHint: "Jusqu’à {{limit}}. Cuebook en garde une copie sur cet appareil.",
       fileRequired: "Choisissez un fichier ou prenez une photo.",
-      tooLarge: "« {{name}} » est trop volumineux. La limite est de {{limit}}.",
+      tooLarge: "« {{name}} » est trop volumineux. La limite est de {{limit}}.",
       readFailed: "Impossible de lire ce fichier. Réessayez ou choisissez-en un autre.",
       title: "Titre",
       category: "Type",
