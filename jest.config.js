@@ -41,6 +41,7 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: "100%",
   testTimeout: 120_000,
   workerIdleMemoryLimit: "2GB",
   projects: [
