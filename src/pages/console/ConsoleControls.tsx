@@ -4,7 +4,6 @@ import Next from "iconsax-react-nativejs/dist/cjs/Next";
 import Play from "iconsax-react-nativejs/dist/cjs/Play";
 import TickCircle from "iconsax-react-nativejs/dist/cjs/TickCircle";
 import Timer1 from "iconsax-react-nativejs/dist/cjs/Timer1";
-import truncate from "lodash/truncate";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -16,9 +15,6 @@ import { useCueCommands } from "../cues/useCueCommands";
 import { DelaySheet } from "./DelaySheet";
 import { useRunOfShowCommands } from "./useRunOfShowCommands";
 import { useSingleTap } from "./useSingleTap";
-
-// Bounds the height of the Start button. The list shows the whole title.
-const MAX_BUTTON_TITLE_LENGTH = 32;
 
 // Below this window width, divided by the font scale, three labels fit only without icons.
 const MIN_WIDTH_FOR_ICONS = 350;
@@ -45,8 +41,7 @@ export function ConsoleControls({ event, cues, toastOffset }: Props): ReactNode 
 
   function getMainButtonProps(): { label: string; icon?: Icon; isDisabled?: boolean } {
     if (cueToStart) {
-      const title = truncate(cueToStart.title, { length: MAX_BUTTON_TITLE_LENGTH, omission: "…" });
-      return { label: t("liveConsole.controls.start", { title }), icon: Play };
+      return { label: t("liveConsole.controls.start", { title: cueToStart.title }), icon: Play };
     }
     if (offersCompletion) return { label: t("liveConsole.complete.action"), icon: Flag };
     return { label: t("liveConsole.controls.noNextCue"), isDisabled: true };
@@ -72,7 +67,8 @@ export function ConsoleControls({ event, cues, toastOffset }: Props): ReactNode 
           />
         ))}
       </View>
-      <Button {...getMainButtonProps()} onPress={handleMainPress} />
+      {/* One line, so that the controls keep their position from cue to cue. */}
+      <Button {...getMainButtonProps()} numberOfLines={1} onPress={handleMainPress} />
       {isDelayOpen && (
         <DelaySheet
           event={event}
