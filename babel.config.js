@@ -8,5 +8,5 @@ module.exports = function createBabelConfig(api) {
 };
 
 function isLazyInTests(specifier) {
-  return /Screen$|Tab$|^react-native-share$/.test(specifier);
+  return /Screen$|Tab$/.test(specifier);
 }

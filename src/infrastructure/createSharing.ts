@@ -3,8 +3,8 @@ import { File } from "expo-file-system";
 import { startActivityAsync } from "expo-intent-launcher";
 import { shareAsync } from "expo-sharing";
 import { Platform, Share } from "react-native";
-import MultiFileShare from "react-native-share";
 import type { SharedFile, Sharing } from "../domain/ports/sharing";
+import { shareInOneSheet } from "./shareInOneSheet";
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
@@ -15,16 +15,11 @@ function shareFile({ uri, mimeType }: SharedFile): Promise<void> {
 export function createSharing(): Sharing {
   return {
     async shareFiles(files) {
-      // expo-sharing takes one file. Evaluating react-native-share is fatal in Expo Go, and
-      // inlineRequires defers that to its first use below.
+      // expo-sharing takes one file, and Expo Go lacks the module that takes several.
       if (files.length === 1 || isRunningInExpoGo()) {
         for (const file of files) await shareFile(file);
       } else {
-        await MultiFileShare.open({
-          urls: files.map(({ uri }) => uri),
-          type: files[0]?.mimeType,
-          failOnCancel: false,
-        });
+        await shareInOneSheet(files);
       }
     },
 
