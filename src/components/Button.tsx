@@ -57,6 +57,7 @@ export function Button({
       <AppText
         variant="rowTitle"
         numberOfLines={numberOfLines}
+        maxFontSizeMultiplier={1.5}
         isCentered
         style={[styles.label, { color: colors.text }]}
       >

@@ -49,6 +49,7 @@ export function Row({
 }: Props): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const isCramped = width / fontScale < MIN_WIDTH_FOR_INLINE_BADGES;
+  const maxLineCount = isCramped ? undefined : 3;
   const bodyStyle = [
     styles.body,
     !!leadingControl && styles.afterControl,
@@ -58,11 +59,11 @@ export function Row({
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant="rowTitle" tone={titleTone} numberOfLines={3}>
+        <AppText variant="rowTitle" tone={titleTone} numberOfLines={maxLineCount}>
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="secondary" numberOfLines={3}>
+          <AppText variant="secondary" numberOfLines={maxLineCount}>
             {subtitle}
           </AppText>
         )}

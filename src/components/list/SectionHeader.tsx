@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
     alignContent: "center",
     columnGap: 8,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: 8 },
 });
