@@ -9,7 +9,7 @@ import { EmptyState } from "../../components/EmptyState";
 import type { Checklist, ChecklistItem } from "../../domain/checklist/checklist";
 import { moveItem, sortItems } from "../../domain/checklist/checklistItems";
 import { useCommit } from "../../hooks/useCommit";
-import { useReorderGesture } from "../../hooks/useReorderGesture";
+import { useReorderableListProps } from "../../hooks/useReorderableListProps";
 import { moveChecklistItem } from "../../redux/slices/checklistsSlice";
 import { CARD_GAP, GUTTER } from "../../theme/layout";
 import { ChecklistItemRow } from "./ChecklistItemRow";
@@ -24,7 +24,7 @@ export function ChecklistItemList({ checklist, ref, onContentSizeChange }: Props
   const { t } = useTranslation();
   const commit = useCommit();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const panGesture = useReorderGesture();
+  const listProps = useReorderableListProps();
   // ReorderableList needs the new order as soon as an item is dropped, before the write completes.
   const [items, showMove] = useOptimistic(sortItems(checklist.items), moveItem);
   const ids = { eventId: checklist.eventId, checklistId: checklist.id };
@@ -41,6 +41,7 @@ export function ChecklistItemList({ checklist, ref, onContentSizeChange }: Props
 
   return (
     <ReorderableList
+      {...listProps}
       ref={ref}
       data={items}
       keyExtractor={(item) => item.id}
@@ -49,7 +50,6 @@ export function ChecklistItemList({ checklist, ref, onContentSizeChange }: Props
       )}
       onReorder={dropItem}
       onContentSizeChange={onContentSizeChange}
-      panGesture={panGesture}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}

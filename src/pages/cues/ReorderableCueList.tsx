@@ -14,7 +14,7 @@ import { applyMove, findMoveObstacle, isCueMovable } from "../../domain/cue/cueM
 import { computeSchedule, type ScheduledCue } from "../../domain/cue/cueSchedule";
 import type { AgencyEvent } from "../../domain/event/event";
 import type { LocalDate } from "../../domain/time/zonedTime";
-import { useReorderGesture } from "../../hooks/useReorderGesture";
+import { useReorderableListProps } from "../../hooks/useReorderableListProps";
 import { useServices } from "../../hooks/useServices";
 import { useFormatters } from "../../i18n/LanguageProvider";
 import { GUTTER } from "../../theme/layout";
@@ -41,7 +41,7 @@ export function ReorderableCueList({ event, cues, onOpenMenu }: Props): ReactNod
   const { clock } = useServices();
   const commands = useCueCommands(event);
   const paddingBottom = useBottomClearance();
-  const panGesture = useReorderGesture();
+  const listProps = useReorderableListProps();
   // ReorderableList needs the new order as soon as a cue is dropped, before the write completes.
   const [shownCues, showCues] = useOptimistic(cues);
 
@@ -61,10 +61,10 @@ export function ReorderableCueList({ event, cues, onOpenMenu }: Props): ReactNod
 
   return (
     <ReorderableList
+      {...listProps}
       data={listItems(shownCues, event.timeZone)}
       keyExtractor={({ entry }) => entry.cue.id}
       onReorder={({ from, to }) => requestMove(from, to)}
-      panGesture={panGesture}
       renderItem={({ item, index }) => (
         <DraggableCue
           {...item}
