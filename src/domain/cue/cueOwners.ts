@@ -1,4 +1,5 @@
 import uniqBy from "lodash/uniqBy";
+import { memoizeByReference } from "../memoizeByReference";
 import { compareNames } from "../text/compareNames";
 import { normalizeSearchText } from "../text/search";
 import type { Cue } from "./cue";
@@ -18,9 +19,11 @@ export function listCueOwners(cues: readonly Cue[]): string[] {
   return uniqBy(cues.flatMap(splitOwners), normalizeSearchText).sort(compareNames);
 }
 
+const listOwnerKeys = memoizeByReference((cue: Cue) => splitOwners(cue).map(normalizeSearchText));
+
 /** Keeps the cues that `owner` has or shares, and every cue when `owner` is undefined. */
 export function filterCuesByOwner(cues: readonly Cue[], owner: string | undefined): readonly Cue[] {
   if (owner === undefined) return cues;
   const ownerKey = normalizeSearchText(owner);
-  return cues.filter((cue) => splitOwners(cue).map(normalizeSearchText).includes(ownerKey));
+  return cues.filter((cue) => listOwnerKeys(cue).includes(ownerKey));
 }
