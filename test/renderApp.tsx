@@ -57,7 +57,7 @@ export async function renderApp({
     /** What a restart would find. */
     async readStoredData() {
       return getWorkspaceData(
-        await createWorkspaceRepository(services.storage, buildSettings).load(),
+        await createWorkspaceRepository(services.storage, buildSettings).loadWorkspace(),
       );
     },
     async restartApp() {

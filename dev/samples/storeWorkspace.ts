@@ -9,5 +9,7 @@ export function storeWorkspace(
   storage: KeyValueStorage,
   data: Partial<RecordsByType> & { settings: Settings },
 ): Promise<void> {
-  return createWorkspaceRepository(storage, () => data.settings).save(createWorkspace(data));
+  return createWorkspaceRepository(storage, () => data.settings).saveWorkspace(
+    createWorkspace(data),
+  );
 }

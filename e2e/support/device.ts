@@ -12,7 +12,7 @@ export function setClock({ page }, now) {
 export async function readStoredData({ page }) {
   const entries = await page.evaluate(() => [...cuebookPreview.services.storage.values]);
   const repository = createWorkspaceRepository(createFakeStorage(new Map(entries)), buildSettings);
-  return getWorkspaceData(await repository.load());
+  return getWorkspaceData(await repository.loadWorkspace());
 }
 
 export function listPendingNotifications({ page }) {

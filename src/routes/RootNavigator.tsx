@@ -7,6 +7,7 @@ import { CheckInScreen } from "../pages/checkIn/CheckInScreen";
 import { GuestEditorScreen } from "../pages/checkIn/GuestEditorScreen";
 import { ChecklistScreen } from "../pages/checklists/ChecklistScreen";
 import { ConsoleScreen } from "../pages/console/ConsoleScreen";
+import { ConsoleTheme } from "../pages/console/ConsoleTheme";
 import { ContactDetailScreen } from "../pages/contacts/ContactDetailScreen";
 import { ContactEditorScreen } from "../pages/contacts/ContactEditorScreen";
 import { CueEditorScreen } from "../pages/cues/CueEditorScreen";
@@ -47,13 +48,8 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="Checklist" getComponent={() => ChecklistScreen} />
       <Stack.Screen name="BudgetLineEditor" getComponent={() => BudgetLineEditorScreen} />
       <Stack.Screen name="DocumentEditor" getComponent={() => DocumentEditorScreen} />
-      <Stack.Screen name="Console" getComponent={() => ConsoleScreen} />
-      <Stack.Screen name="RunOfShow" getComponent={() => RunOfShowScreen} />
-      <Stack.Screen name="CueEditor" getComponent={() => CueEditorScreen} />
       <Stack.Screen name="CheckIn" getComponent={() => CheckInScreen} />
       <Stack.Screen name="GuestEditor" getComponent={() => GuestEditorScreen} />
-      <Stack.Screen name="Incidents" getComponent={() => IncidentsScreen} />
-      <Stack.Screen name="IncidentEditor" getComponent={() => IncidentEditorScreen} />
       <Stack.Screen name="ContactDetail" getComponent={() => ContactDetailScreen} />
       <Stack.Screen name="ContactEditor" getComponent={() => ContactEditorScreen} />
       <Stack.Screen name="Reminders" getComponent={() => RemindersScreen} />
@@ -66,6 +62,13 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
       <Stack.Screen name="About" getComponent={() => AboutScreen} />
       <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
+      <Stack.Group screenLayout={({ children }) => <ConsoleTheme>{children}</ConsoleTheme>}>
+        <Stack.Screen name="Console" getComponent={() => ConsoleScreen} />
+        <Stack.Screen name="RunOfShow" getComponent={() => RunOfShowScreen} />
+        <Stack.Screen name="CueEditor" getComponent={() => CueEditorScreen} />
+        <Stack.Screen name="Incidents" getComponent={() => IncidentsScreen} />
+        <Stack.Screen name="IncidentEditor" getComponent={() => IncidentEditorScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -54,7 +54,7 @@ const EVENT_RECORDS = {
   guests: [guest],
   incidents: [incident],
 };
-const EVERYTHING = { includesBudget: true, includesDocuments: true };
+const ALL_SECTIONS = { includesBudget: true, includesDocuments: true };
 
 function createPlanner(overrides = {}) {
   return createDevice({
@@ -73,7 +73,7 @@ async function exportChangedEvent(overrides, options?) {
 describe("a shared event", () => {
   test("adds the event, its contacts and its files, and nothing else", async () => {
     const coordinator = await createDevice();
-    await importFile(coordinator, await exportEvent(await createPlanner(), EVERYTHING));
+    await importFile(coordinator, await exportEvent(await createPlanner(), ALL_SECTIONS));
     expect(snapshotDevice(coordinator)).toEqual(snapshotDevice(await createDevice(EVENT_RECORDS)));
   });
 
@@ -88,7 +88,7 @@ describe("a shared event", () => {
   });
 
   test("has no trace of other events, their contacts or reminders", async () => {
-    const text = readZipText(await exportEvent(await createPlanner(), EVERYTHING));
+    const text = readZipText(await exportEvent(await createPlanner(), ALL_SECTIONS));
     expect(text).not.toMatch(/Lumen|florist/);
   });
 });
@@ -157,7 +157,11 @@ describe("replacing", () => {
 
   test("empties the budget when the file holds an empty one", async () => {
     const planner = await createPlanner();
-    await importFile(planner, await exportChangedEvent({ budgetLines: [] }, EVERYTHING), "replace");
+    await importFile(
+      planner,
+      await exportChangedEvent({ budgetLines: [] }, ALL_SECTIONS),
+      "replace",
+    );
     expect(planner.getData().budgetLines).toEqual([]);
   });
 
@@ -224,6 +228,6 @@ test("a failed import leaves no record or file", async () => {
   const device = await createDevice();
   const previousState = snapshotDevice(device);
   device.services.storage.isFull = true;
-  await expect(importFile(device, await exportChangedEvent({}, EVERYTHING))).rejects.toThrow();
+  await expect(importFile(device, await exportChangedEvent({}, ALL_SECTIONS))).rejects.toThrow();
   expect(snapshotDevice(device)).toEqual(previousState);
 });

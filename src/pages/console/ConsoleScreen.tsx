@@ -1,5 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
-import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Screen } from "../../components/screen/Screen";
@@ -11,7 +9,6 @@ import { useIsTablet } from "../../hooks/useIsTablet";
 import { useServices } from "../../hooks/useServices";
 import { useRecord } from "../../redux/hooks";
 import type { StackScreenProps } from "../../routes/routeParams";
-import { AppThemeProvider } from "../../theme/AppThemeProvider";
 import { useSortedCues } from "../cues/useSortedCues";
 import { ConsoleControls } from "./ConsoleControls";
 import { ConsoleHeader } from "./ConsoleHeader";
@@ -24,17 +21,11 @@ const TOAST_MARGIN = 8;
 export function ConsoleScreen({ route }: StackScreenProps<"Console">): ReactNode {
   const { eventId } = route.params;
   const event = useRecord("events", eventId);
-  const isFocused = useIsFocused();
   const { system } = useServices();
   useEffect(() => system.keepScreenAwake(), [system]);
   useCloseWhenMissing(event === undefined);
   if (event === undefined) return null;
-  return (
-    <AppThemeProvider appearance="dark">
-      {isFocused && <StatusBar style="light" />}
-      <Console event={event} />
-    </AppThemeProvider>
-  );
+  return <Console event={event} />;
 }
 
 function Console({ event }: { event: AgencyEvent }): ReactNode {

@@ -258,6 +258,12 @@ test("mounts only a part of 300 cues", async () => {
   expect(screen.getAllByLabelText(/^Act, /).length).toBeLessThan(50);
 });
 
+test("opens the incident editor in the dark theme", async () => {
+  await openConsole();
+  await pressControl("Report an incident");
+  expect(screen.getByText("New incident")).toHaveStyle({ color: DARK_PALETTE.text });
+});
+
 test("keeps the screen awake until it closes", async () => {
   const { services } = await openConsole();
   expect(services.system.wakeLockCount).toBe(1);

@@ -24,13 +24,13 @@ import {
 /** Calls must not overlap: the store's write queue runs them one at a time. */
 export type WorkspaceRepository = {
   /** Writes nothing. Rejects when the stored workspace is unreadable or newer. */
-  load(): Promise<Workspace>;
+  loadWorkspace(): Promise<Workspace>;
   /** All or nothing: after a rejection or a kill, storage holds the old or the new workspace. */
-  save(workspace: Workspace): Promise<void>;
+  saveWorkspace(workspace: Workspace): Promise<void>;
   /** Deletes the chunks that the saved index does not list. */
   deleteObsoleteChunks(): Promise<void>;
   /** Removes every key, and returns the workspace of a fresh install. */
-  erase(): Promise<Workspace>;
+  eraseWorkspace(): Promise<Workspace>;
 };
 
 export function createWorkspaceRepository(
@@ -86,7 +86,7 @@ export function createWorkspaceRepository(
     return table;
   }
 
-  async function load(): Promise<Workspace> {
+  async function loadWorkspace(): Promise<Workspace> {
     await scanKeys();
     if (storageState === "empty") return storedWorkspace;
 
@@ -126,7 +126,7 @@ export function createWorkspaceRepository(
     return keys;
   }
 
-  async function save(workspace: Workspace): Promise<void> {
+  async function saveWorkspace(workspace: Workspace): Promise<void> {
     if (storageState === "unscanned") await scanKeys();
     if (storageState === "empty") {
       // Chunks without an index mean "unreadable", so an empty index precedes the first chunk.
@@ -154,9 +154,9 @@ export function createWorkspaceRepository(
     obsoleteKeys.clear();
   }
 
-  async function erase(): Promise<Workspace> {
+  async function eraseWorkspace(): Promise<Workspace> {
     // The empty index keeps an interrupted erase readable. Full storage refuses it, and must still be erased.
-    await save(createEmptyWorkspace()).catch(() => storage.multiRemove([INDEX_KEY]));
+    await saveWorkspace(createEmptyWorkspace()).catch(() => storage.multiRemove([INDEX_KEY]));
     await scanKeys();
     await deleteObsoleteChunks();
     await storage.multiRemove([INDEX_KEY]);
@@ -164,5 +164,5 @@ export function createWorkspaceRepository(
     return storedWorkspace;
   }
 
-  return { load, save, deleteObsoleteChunks, erase };
+  return { loadWorkspace, saveWorkspace, deleteObsoleteChunks, eraseWorkspace };
 }

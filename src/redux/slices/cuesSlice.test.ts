@@ -40,17 +40,19 @@ async function createShow(rows, { status = "confirmed", buildIncidents = (cues) 
     incidents: buildIncidents(cues),
   });
   const getCue = (title) => getData().cues.find((cue) => cue.title === title);
-  const run = (createAction, title, payload = {}) =>
+  const runCommand = (createAction, title, payload = {}) =>
     commit(
       createAction({ eventId: DEFAULT_EVENT_ID, cueId: getCue(title)?.id, now: NOW, ...payload }),
     );
   return {
     getData,
     getCue,
-    run,
-    delay: (delayMin) => run(delayCues, undefined, { delayMin }),
+    runCommand,
+    delay: (delayMin) => runCommand(delayCues, undefined, { delayMin }),
     edit: (title, changes) =>
-      run(saveCue, title, { fields: cueFieldsSchema.parse({ ...getCue(title), ...changes }) }),
+      runCommand(saveCue, title, {
+        fields: cueFieldsSchema.parse({ ...getCue(title), ...changes }),
+      }),
     undo: ({ previous, next }) =>
       commit(revertChanges({ changes: diffWorkspaces(previous, next), now: NOW })),
     listTimes: () => listPlannedTimes(getData().cues),
@@ -61,7 +63,7 @@ async function createShow(rows, { status = "confirmed", buildIncidents = (cues) 
 describe("Start, Done and Skip", () => {
   test("Start marks the previous running cue as done", async () => {
     const show = await createShow([RUNNING_A, B]);
-    await show.run(startCue, "B");
+    await show.runCommand(startCue, "B");
     expect(show.getData().cues).toMatchObject([
       { status: "done", endedAt: NOW },
       { status: "running", startedAt: NOW },
@@ -70,32 +72,32 @@ describe("Start, Done and Skip", () => {
 
   test.each(["draft", "confirmed"])("Start makes a %s event live", async (status) => {
     const show = await createShow([A], { status });
-    await show.run(startCue, "A");
+    await show.runCommand(startCue, "A");
     expect(show.getData().events[0].status).toBe("live");
   });
 
   test("Start does nothing in a cancelled event", async () => {
     const show = await createShow([A], { status: "cancelled" });
-    await show.run(startCue, "A");
+    await show.runCommand(startCue, "A");
     expect(show.listStatuses()).toEqual(["pending"]);
   });
 
   test("a repeated Start changes nothing", async () => {
     const show = await createShow([RUNNING_A, B]);
-    const { previous, next } = await show.run(startCue, "A");
+    const { previous, next } = await show.runCommand(startCue, "A");
     expect(next).toBe(previous);
   });
 
   test("Done does not start the next cue", async () => {
     const show = await createShow([RUNNING_A, B]);
-    await show.run(finishCue, "A");
+    await show.runCommand(finishCue, "A");
     expect(show.listStatuses()).toEqual(["done", "pending"]);
   });
 
   test("a skipped cue can be put back", async () => {
     const show = await createShow([A]);
-    await show.run(skipCue, "A");
-    await show.run(reopenCue, "A");
+    await show.runCommand(skipCue, "A");
+    await show.runCommand(reopenCue, "A");
     expect(show.getCue("A")).toMatchObject({ status: "pending", endedAt: undefined });
   });
 });
@@ -138,7 +140,7 @@ describe("Reset", () => {
   test("returns cues to pending at their original times", async () => {
     const show = await createShow([RUNNING_A, B], { status: "live" });
     await show.delay(15);
-    await show.run(resetRunOfShow);
+    await show.runCommand(resetRunOfShow);
     expect(show.getData().cues).toMatchObject([
       { status: "pending", startedAt: undefined },
       { status: "pending", plannedAt: toParisInstant("20:10") },
@@ -147,7 +149,7 @@ describe("Reset", () => {
 
   test("returns a live event to confirmed", async () => {
     const show = await createShow([RUNNING_A], { status: "live" });
-    await show.run(resetRunOfShow);
+    await show.runCommand(resetRunOfShow);
     expect(show.getData().events[0].status).toBe("confirmed");
   });
 });
@@ -161,7 +163,7 @@ describe("saving a cue", () => {
       durationMin: 5,
       isFixed: false,
     };
-    await show.run(saveCue, undefined, { cueId: createSequentialId(), fields });
+    await show.runCommand(saveCue, undefined, { cueId: createSequentialId(), fields });
     expect(show.listTimes()).toEqual(["A 20:00", "B 20:10", "C 20:30"]);
   });
 
@@ -194,19 +196,19 @@ describe("saving a cue", () => {
 describe("moving a cue", () => {
   test("re-times only the cues between its two positions, back to back", async () => {
     const show = await createShow([A, B, C, ["D", "21:30", 5]]);
-    await show.run(moveCue, "C", { toIndex: 0 });
+    await show.runCommand(moveCue, "C", { toIndex: 0 });
     expect(show.listTimes()).toEqual(["C 20:00", "A 20:30", "B 20:40", "D 21:30"]);
   });
 
   test("moves the original times too", async () => {
     const show = await createShow([A, B]);
-    await show.run(moveCue, "A", { toIndex: 1 });
+    await show.runCommand(moveCue, "A", { toIndex: 1 });
     expect(toParisTime(show.getCue("A").originalPlannedAt)).toBe("20:20");
   });
 
   test("gives a skipped cue no time", async () => {
     const show = await createShow([A, [...B, { status: "skipped" }], C]);
-    await show.run(moveCue, "A", { toIndex: 2 });
+    await show.runCommand(moveCue, "A", { toIndex: 2 });
     expect(show.listTimes()).toEqual(["B 20:10", "C 20:00", "A 20:30"]);
   });
 
@@ -215,14 +217,14 @@ describe("moving a cue", () => {
     ["running", [RUNNING_A, B, C]],
   ])("does not pass a %s cue", async (_, rows) => {
     const show = await createShow(rows);
-    await show.run(moveCue, "C", { toIndex: 0 });
+    await show.runCommand(moveCue, "C", { toIndex: 0 });
     expect(show.listTimes()).toEqual(["A 20:00", "B 20:10", "C 20:30"]);
   });
 });
 
 test("a duplicate is pending and follows its source", async () => {
   const show = await createShow([RUNNING_A, C]);
-  await show.run(duplicateCue, "A", { copyId: createSequentialId() });
+  await show.runCommand(duplicateCue, "A", { copyId: createSequentialId() });
   expect(show.listTimes()).toEqual(["A 20:00", "A 20:10", "C 20:30"]);
   expect(show.listStatuses()).toEqual(["running", "pending", "pending"]);
 });
@@ -232,13 +234,13 @@ describe("deleting a cue", () => {
 
   test("keeps its incidents and clears their link", async () => {
     const show = await createShow([A], options);
-    await show.run(deleteCue, "A");
+    await show.runCommand(deleteCue, "A");
     expect(show.getData()).toMatchObject({ cues: [], incidents: [{ cueId: undefined }] });
   });
 
   test("can be undone with the links", async () => {
     const show = await createShow([A], options);
-    await show.undo(await show.run(deleteCue, "A"));
+    await show.undo(await show.runCommand(deleteCue, "A"));
     expect(show.getData().incidents[0].cueId).toBe(show.getCue("A").id);
   });
 });
@@ -255,7 +257,7 @@ describe("Undo", () => {
   test("of a Delay keeps another field that was edited since", async () => {
     const show = await createShow([A]);
     const delay = await show.delay(5);
-    await show.run(setCueFixed, "A", { isFixed: true });
+    await show.runCommand(setCueFixed, "A", { isFixed: true });
     await show.undo(delay);
     expect(show.getCue("A")).toMatchObject({ plannedAt: toParisInstant("20:00"), isFixed: true });
   });
@@ -263,8 +265,8 @@ describe("Undo", () => {
   test("of a Reset does not resume a cue while another one is running", async () => {
     const show = await createShow([RUNNING_A, B], { status: "live" });
     await show.delay(5);
-    const reset = await show.run(resetRunOfShow);
-    await show.run(startCue, "B");
+    const reset = await show.runCommand(resetRunOfShow);
+    await show.runCommand(startCue, "B");
     await show.undo(reset);
     expect(show.listStatuses()).toEqual(["pending", "running"]);
   });

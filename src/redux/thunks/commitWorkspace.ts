@@ -16,7 +16,7 @@ export function commitWorkspace(action: UnknownAction): AppThunk<Promise<CommitR
       const next = reduceWorkspace(previous, action);
       if (next === previous) return { previous, next };
 
-      await repository.save(next);
+      await repository.saveWorkspace(next);
       dispatch(replaceWorkspace(next));
 
       // A cleanup error never fails a commit: the next commit or launch repeats the cleanup.

@@ -22,7 +22,7 @@ async function createUsedStore() {
   await fileSystem.writeFile(fileSystem.getCacheUri("events.csv"), "id");
   await testStore.store.dispatch(syncNotifications());
   clock.advanceMinutes(2);
-  return { ...testStore, erase: () => testStore.store.dispatch(eraseAllData()) };
+  return { ...testStore, eraseData: () => testStore.store.dispatch(eraseAllData()) };
 }
 
 function listRemains({ storage, fileSystem, notifier }) {
@@ -41,45 +41,45 @@ function failWrite() {
 beforeEach(() => jest.spyOn(console, "warn").mockImplementation(() => undefined));
 
 test("empties storage, files, caches and notifications", async () => {
-  const { erase, services } = await createUsedStore();
-  await erase();
+  const { eraseData, services } = await createUsedStore();
+  await eraseData();
   expect(listRemains(services)).toEqual([]);
 });
 
 test("empties storage that is too full to write to", async () => {
-  const { erase, services } = await createUsedStore();
+  const { eraseData, services } = await createUsedStore();
   services.storage.isFull = true;
-  await erase();
+  await eraseData();
   expect(listRemains(services)).toEqual([]);
 });
 
 test("empties the state", async () => {
-  const { erase, getData } = await createUsedStore();
-  await erase();
+  const { eraseData, getData } = await createUsedStore();
+  await eraseData();
   expect(getData()).toMatchObject({ events: [], documents: [], reminders: [] });
 });
 
 // The writes are the empty index, the removal of three chunks and the removal of the index.
 test.each([1, 2, 3, 4])("rejects and matches storage when write %d fails", async (failingIndex) => {
-  const { erase, services, getData } = await createUsedStore();
+  const { eraseData, services, getData } = await createUsedStore();
   let writeIndex = 0;
   services.storage.onBeforeWrite = () => void (writeIndex++ === failingIndex && failWrite());
-  await expect(erase()).rejects.toThrow("write failed");
+  await expect(eraseData()).rejects.toThrow("write failed");
   expect(getData()).toEqual((await launchStore(services)).getData());
 });
 
 test("keeps the files when the records could not be erased", async () => {
-  const { erase, services } = await createUsedStore();
+  const { eraseData, services } = await createUsedStore();
   services.storage.onBeforeWrite = failWrite;
-  await expect(erase()).rejects.toThrow("write failed");
+  await expect(eraseData()).rejects.toThrow("write failed");
   expect(services.fileSystem.listAttachmentNames()).toHaveLength(1);
 });
 
 test("finishes on a retry after a file could not be deleted", async () => {
-  const { erase, services } = await createUsedStore();
+  const { eraseData, services } = await createUsedStore();
   services.fileSystem.onBeforeWrite = failWrite;
-  await expect(erase()).rejects.toThrow("write failed");
+  await expect(eraseData()).rejects.toThrow("write failed");
   services.fileSystem.onBeforeWrite = undefined;
-  await erase();
+  await eraseData();
   expect(listRemains(services)).toEqual([]);
 });

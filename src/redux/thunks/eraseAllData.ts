@@ -11,7 +11,7 @@ export function eraseAllData(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, repository, enqueueWrite }) => {
     const { fileSystem, notifier } = services;
     const erasure = enqueueWrite(async () => {
-      const emptyWorkspace = await repository.erase();
+      const emptyWorkspace = await repository.eraseWorkspace();
       await deleteOrphanAttachments(fileSystem, emptyWorkspace);
       await fileSystem.clearCache();
       await notifier.dismissDelivered();

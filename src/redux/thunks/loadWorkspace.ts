@@ -7,7 +7,7 @@ export function loadWorkspace(): AppThunk<Promise<void>> {
   return (dispatch, getState, { services, repository, enqueueWrite }) =>
     enqueueWrite(async () => {
       try {
-        dispatch(replaceWorkspace(await repository.load()));
+        dispatch(replaceWorkspace(await repository.loadWorkspace()));
       } catch (error) {
         console.warn(error);
         dispatch(
