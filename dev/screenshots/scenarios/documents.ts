@@ -35,7 +35,10 @@ export const scenarios: Scenario[] = [
     name: "documents-missing-file",
     async arrange(driver) {
       await openDocuments(driver);
-      await driver.page.evaluate(() => cuebookPreview.services.fileSystem.files.clear());
+      await driver.page.evaluate(() => {
+        const { files } = cuebookPreview.services.fileSystem;
+        for (const uri of files.keys()) if (uri.endsWith(".pdf")) files.delete(uri);
+      });
       await driver.pressControl("Venue contract,");
     },
   },
