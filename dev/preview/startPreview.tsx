@@ -1,5 +1,6 @@
 import { registerRootComponent } from "expo";
 import { useEffect, useState, type ReactNode } from "react";
+import { flushSync } from "react-dom";
 import { StyleSheet, View } from "react-native";
 import { App } from "../../src/App";
 import { navigationRef } from "../../src/routes/navigationRef";
@@ -28,9 +29,8 @@ function Preview(): ReactNode {
 
   useEffect(() => {
     async function remountApp(): Promise<void> {
-      setServices(undefined);
-      await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
       const previewServices = await createPreviewServices();
+      flushSync(() => setServices(undefined));
       globalThis.cuebookPreview = { services: previewServices, navigationRef, remountApp };
       setServices(previewServices);
     }

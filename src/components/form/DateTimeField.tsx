@@ -70,6 +70,6 @@ export function DateTimeField({ label, hint, value, error, onChange }: Props): R
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", gap: 8 },
-  date: { flex: 1 },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  date: { flexGrow: 1, flexShrink: 1 },
 });

@@ -149,7 +149,7 @@ export const cues = {
       start: "Début",
       end: "Fin",
       onSite: "Sur place",
-      guests: "Invités et accueil",
+      guests: "Invités et pointage",
       importGuests: "Importer des invités",
       importGuestsHint: "Depuis Excel, un CSV ou un texte collé",
       team: "Pour l’équipe",

@@ -77,7 +77,7 @@ export const guests = {
     },
   },
   fr: {
-    title: "Accueil",
+    title: "Pointage",
     counter: "{{arrivedCount, number}} / {{totalCount, number}}",
     counterWithoutTotal: "Arrivées : {{arrivedCount, number}}",
     walkInCount_one: "+ {{count, number}} hors liste",

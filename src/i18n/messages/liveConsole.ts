@@ -111,7 +111,7 @@ export const liveConsole = {
     endsAt: "Fin {{time}}",
     showEarlier: "Avant ({{number, number}})",
     hideEarlier: "Réduire",
-    checkIn: "Accueil",
+    checkIn: "Pointage",
     incidents: "Incidents",
     openIncidents_one: "{{count, number}} ouvert",
     openIncidents_many: "{{count, number}} ouverts",

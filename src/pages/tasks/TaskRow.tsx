@@ -68,7 +68,7 @@ export function TaskRow({ task, event, now, showsEventName }: Props): ReactNode 
       subtitle={joinFacts(context, task.assignee, supplier?.company)}
       spokenDetail={badge?.label}
       leadingControl={<Checkbox label={task.title} isChecked={task.done} onChange={changeDone} />}
-      trailing={badge && <Badge {...badge} />}
+      badges={badge && <Badge {...badge} />}
       onPress={() => navigation.navigate("TaskEditor", taskIds)}
     />
   );
