@@ -98,6 +98,7 @@ describe("findTicketHolders", () => {
     ["accepts Arabic digits", "AB-١٢٣", ["Bob"]],
     ["prefers the code with the exact case", "X7", ["Dee"]],
     ["returns every holder of a shared code", "55", ["Eve", "Fay"]],
+    ["matches a stored code that lost its leading zeros", "0055", ["Eve", "Fay"]],
     ["does not match a name", "Ana", []],
   ])("%s", (_, text, expectedNames) => {
     expect(listNames(findTicketHolders(index, text))).toEqual(expectedNames);

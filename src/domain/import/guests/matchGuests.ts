@@ -1,5 +1,6 @@
 import findLastIndex from "lodash/findLastIndex";
 import type { Guest } from "../../guest/guest";
+import { stripLeadingZeros } from "../../guest/ticketCode";
 import { forEachInBatches, scaleProgress, type ReportProgress } from "../../progress";
 import { normalizeSearchText } from "../../text/search";
 import { collapseWhitespace, isPlaceholder } from "../rowReader";
@@ -36,10 +37,9 @@ function toMatchText(text: string | undefined): string {
   return text === undefined ? "" : normalizeSearchText(text).replace(/\s/g, "");
 }
 
-/** A spreadsheet drops leading zeros when it saves a file again, so they are not compared. */
 export function toTicketKey(ticketCode: string | undefined): string {
   if (ticketCode === undefined || isPlaceholder(ticketCode)) return "";
-  return collapseWhitespace(ticketCode).replace(/^0+(?=\d+$)/, "");
+  return stripLeadingZeros(collapseWhitespace(ticketCode));
 }
 
 function toIdentity({ name, email, ticketCode, group, company }: GuestValues): Identity {
