@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { defineStyles } from "../../theme/defineStyles";
+import { getProgressProps } from "./getProgressProps";
 import { useAnimatedRatio } from "./useAnimatedRatio";
 
 type Props = { ratio: number; label: string; color?: string };
@@ -11,15 +12,7 @@ export function ProgressBar({ ratio, label, color }: Props): ReactNode {
   const animatedRatio = useAnimatedRatio(ratio);
   const fillStyle = useAnimatedStyle(() => ({ width: `${animatedRatio.get() * 100}%` }));
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(Math.min(ratio, 1) * 100)}
-      style={styles.track}
-    >
+    <View {...getProgressProps(ratio, label)} style={styles.track}>
       <Animated.View
         style={[styles.fill, color !== undefined && { backgroundColor: color }, fillStyle]}
       />

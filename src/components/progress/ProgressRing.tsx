@@ -5,6 +5,7 @@ import Animated, { useAnimatedProps } from "react-native-reanimated";
 import Svg, { Circle, Path } from "react-native-svg";
 import { useAppTheme } from "../../theme/appTheme";
 import { AppText } from "../AppText";
+import { getProgressProps } from "./getProgressProps";
 import { useAnimatedRatio } from "./useAnimatedRatio";
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
@@ -34,15 +35,7 @@ export function ProgressRing({ ratio, label, title, caption, color }: Props): Re
   const circle = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: 9, fill: "none" };
 
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(Math.min(ratio, 1) * 100)}
-      style={styles.ring}
-    >
+    <View {...getProgressProps(ratio, label)} style={styles.ring}>
       <View
         style={[
           StyleSheet.absoluteFill,

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { Portal } from "react-native-paper";
 import { Button } from "../Button";
 import { OptionList, type Option } from "./OptionList";
-import { SheetRow } from "./SheetRow";
 
 type Props<Value> = {
   title: string;
@@ -28,16 +27,9 @@ export function MultiOptionSheet<Value>({
     <Portal>
       <OptionList
         {...listProps}
-        renderOption={(option) => (
-          <SheetRow
-            role="checkbox"
-            label={option.label}
-            hint={option.hint}
-            icon={option.icon}
-            isSelected={values.includes(option.value)}
-            onPress={() => onChange(xor(values, [option.value]))}
-          />
-        )}
+        role="checkbox"
+        selectedValues={values}
+        onSelect={(value) => onChange(xor(values, [value]))}
         footer={
           <>
             {footer}

@@ -10,6 +10,7 @@ import { SearchBox } from "../form/SearchBox";
 import { useFloatingBarBottom } from "../screen/useBottomClearance";
 import { SheetBody } from "./Sheet";
 import { SheetFrame, SheetTitle } from "./SheetFrame";
+import { SheetRow } from "./SheetRow";
 
 export type Option<Value> = { value: Value; label: string; hint?: string; icon?: Icon };
 
@@ -20,7 +21,9 @@ const filterOptions = createSearchFilter((option: Option<unknown>) => [option.la
 type Props<Value> = {
   title: string;
   options: readonly Option<Value>[];
-  renderOption: (option: Option<Value>) => ReactNode;
+  role: "radio" | "checkbox";
+  selectedValues: readonly Value[];
+  onSelect: (value: Value) => void;
   /** Buttons after the options. They stay in view below a long list. */
   footer?: ReactNode;
   onClose: () => void;
@@ -30,13 +33,28 @@ type Props<Value> = {
 export function OptionList<Value>({
   title,
   options,
-  renderOption,
+  role,
+  selectedValues,
+  onSelect,
   footer,
   onClose,
 }: Props<Value>): ReactNode {
   const { t } = useTranslation();
   const paddingBottom = useFloatingBarBottom();
   const [query, setQuery] = useState("");
+
+  function renderOption({ value, label, hint, icon }: Option<Value>): ReactNode {
+    return (
+      <SheetRow
+        role={role}
+        label={label}
+        hint={hint}
+        icon={icon}
+        isSelected={selectedValues.includes(value)}
+        onPress={() => onSelect(value)}
+      />
+    );
+  }
 
   if (options.length <= MAX_UNSEARCHED_OPTIONS) {
     return (

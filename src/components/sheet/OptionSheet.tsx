@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { Portal } from "react-native-paper";
 import { OptionList, type Option } from "./OptionList";
-import { SheetRow } from "./SheetRow";
 
 export type { Option };
 
@@ -22,19 +21,7 @@ export function OptionSheet<Value>({ value, onChange, ...listProps }: Props<Valu
   }
   return (
     <Portal>
-      <OptionList
-        {...listProps}
-        renderOption={(option) => (
-          <SheetRow
-            role="radio"
-            label={option.label}
-            hint={option.hint}
-            icon={option.icon}
-            isSelected={option.value === value}
-            onPress={() => selectValue(option.value)}
-          />
-        )}
-      />
+      <OptionList {...listProps} role="radio" selectedValues={[value]} onSelect={selectValue} />
     </Portal>
   );
 }
